@@ -1,0 +1,45 @@
+/** Name prefixes of packages that are published as ES modules or with untranspiled syntax. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@shopify',
+  'clipper2-ts',
+  'expo',
+  'polylabel',
+  'react-native',
+  'reanimated-color-picker',
+  'standard-navigation',
+  'tinyqueue',
+];
+
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+
+/** Tests of pure logic and of build tooling, which need no React Native environment. */
+const NODE_TEST_PATTERN = '/(src/(logic|data|theme)|plugins|scripts)/.*\\.test\\.ts$';
+
+module.exports = {
+  // With a cold cache, the first render of a route includes transforming every screen.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testRegex: NODE_TEST_PATTERN,
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testEnvironment: '<rootDir>/test/setup/canvasKitEnvironment.js',
+      testRegex: '/(src|test|dev)/.*\\.test\\.tsx?$',
+      testPathIgnorePatterns: ['/node_modules/', NODE_TEST_PATTERN],
+      transformIgnorePatterns,
+      resolver: 'react-native-worklets/jest/resolver.js',
+      // expo-router's testing library forces Reanimated's mock, which lacks APIs that the bottom sheet calls.
+      moduleNameMapper: { '^react-native-reanimated/mock$': '<rootDir>/test/setup/actualReanimated.js' },
+      setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
+    },
+  ],
+};
