@@ -1,0 +1,41 @@
+import type { Point } from '../../types/geometry';
+
+import { interpolatePoint } from './point';
+
+/** The start, control points and end of a line (2 points), a quadratic curve (3) or a cubic curve (4). */
+export type Bezier = Point[];
+
+/** Returns the point of `curve` at `time`, which runs from 0 to 1. */
+export function getBezierPoint(curve: Bezier, time: number): Point {
+  if (curve.length === 2) {
+    return interpolatePoint(curve[0], curve[1], time);
+  }
+  if (curve.length === 3) {
+    return interpolatePoint(
+      interpolatePoint(curve[0], curve[1], time),
+      interpolatePoint(curve[1], curve[2], time),
+      time,
+    );
+  }
+  const remainder = 1 - time;
+  const startWeight = remainder * remainder * remainder;
+  const firstWeight = 3 * remainder * remainder * time;
+  const secondWeight = 3 * remainder * time * time;
+  const endWeight = time * time * time;
+  return {
+    x: startWeight * curve[0].x + firstWeight * curve[1].x + secondWeight * curve[2].x + endWeight * curve[3].x,
+    y: startWeight * curve[0].y + firstWeight * curve[1].y + secondWeight * curve[2].y + endWeight * curve[3].y,
+  };
+}
+
+/** Returns how many equal time steps keep every chord within `tolerance` of `curve` (Wang's formula). */
+export function getChordCount(curve: Bezier, tolerance: number): number {
+  let maxSecondDifference = 0;
+  for (let index = 2; index < curve.length; index++) {
+    const differenceX = curve[index].x - 2 * curve[index - 1].x + curve[index - 2].x;
+    const differenceY = curve[index].y - 2 * curve[index - 1].y + curve[index - 2].y;
+    maxSecondDifference = Math.max(maxSecondDifference, Math.hypot(differenceX, differenceY));
+  }
+  const degree = curve.length - 1;
+  return Math.max(1, Math.ceil(Math.sqrt((degree * (degree - 1) * maxSecondDifference) / (8 * tolerance))));
+}

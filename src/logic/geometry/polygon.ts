@@ -1,0 +1,93 @@
+import type { Point } from '../../types/geometry';
+
+import { getDistanceToSegment } from './point';
+
+/** The vertices of a closed outline. The last connects to the first, which is not repeated. */
+export type Ring = Point[];
+
+/** The vertices of an open line. */
+export type Polyline = Point[];
+
+/** An outer ring followed by its holes. */
+export type Polygon = Ring[];
+
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** Returns a positive area for a ring that runs clockwise on screen, where y points down. */
+export function getSignedArea(ring: Ring): number {
+  let doubledArea = 0;
+  let previous = ring[ring.length - 1];
+  for (const point of ring) {
+    doubledArea += previous.x * point.y - point.x * previous.y;
+    previous = point;
+  }
+  return doubledArea / 2;
+}
+
+/** Returns the area inside the outer ring and outside the holes, whichever way each ring runs. */
+export function getPolygonArea([outerRing, ...holes]: Polygon): number {
+  return holes.reduce((area, hole) => area - Math.abs(getSignedArea(hole)), Math.abs(getSignedArea(outerRing)));
+}
+
+/** For no points, returns inverted infinite bounds, which overlap nothing. */
+export function getBounds(points: Point[]): Bounds {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const { x, y } of points) {
+    left = x < left ? x : left;
+    top = y < top ? y : top;
+    right = x > right ? x : right;
+    bottom = y > bottom ? y : bottom;
+  }
+  return { left, top, right, bottom };
+}
+
+export function doBoundsOverlap(first: Bounds, second: Bounds): boolean {
+  return (
+    first.left <= second.right && second.left <= first.right && first.top <= second.bottom && second.top <= first.bottom
+  );
+}
+
+export function isPointInBounds({ x, y }: Point, bounds: Bounds): boolean {
+  return x >= bounds.left && x <= bounds.right && y >= bounds.top && y <= bounds.bottom;
+}
+
+export function isPointInRing({ x, y }: Point, ring: Ring): boolean {
+  let isInside = false;
+  let start = ring[ring.length - 1];
+  for (const end of ring) {
+    if (start.y > y !== end.y > y && x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)) {
+      isInside = !isInside;
+    }
+    start = end;
+  }
+  return isInside;
+}
+
+/** Applies the even-odd rule, so the order of `rings` does not matter. */
+export function isPointInPolygon(point: Point, rings: Ring[]): boolean {
+  return rings.reduce((isInside, ring) => isInside !== isPointInRing(point, ring), false);
+}
+
+export function getDistanceToPolyline(point: Point, polyline: Polyline): number {
+  let minDistance = Infinity;
+  for (let index = 1; index < polyline.length; index++) {
+    minDistance = Math.min(minDistance, getDistanceToSegment(point, polyline[index - 1], polyline[index]));
+  }
+  return minDistance;
+}
+
+export function convertRingToPolyline(ring: Ring): Polyline {
+  return ring.concat(ring[0]);
+}
+
+export function getDistanceToRing(point: Point, ring: Ring): number {
+  return getDistanceToPolyline(point, convertRingToPolyline(ring));
+}
