@@ -25,7 +25,10 @@ export interface ImageFile extends Size {
 export interface PhotoLibrary {
   /** Returns true for full or limited access. */
   requestPermission(): Promise<boolean>;
-  /** Returns a temporary copy of the chosen photo, or null when the picker is cancelled. */
+  /**
+   * Returns a temporary copy of the chosen photo, or null when the picker is cancelled.
+   * `width` and `height` are not positive for an unreadable file. Can reject with `DiskFullError`.
+   */
   pickPhoto(): Promise<ImageFile | null>;
   /** Returns the selection made while Android had destroyed the app's activity, once. */
   getPendingPhoto(): Promise<ImageFile | null>;

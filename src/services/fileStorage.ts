@@ -6,7 +6,7 @@ export interface FileStorage {
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
   /** Returns null when the file does not exist. */
   readText(path: string): Promise<string | null>;
-  /** Returns root-relative paths; empty when the directory does not exist. */
+  /** Returns root-relative paths, subdirectories included; empty when the directory does not exist. */
   listFiles(directoryPath: string): Promise<string[]>;
   /** Does nothing when the file does not exist. */
   deleteFile(path: string): Promise<void>;
