@@ -9,12 +9,14 @@ import type { LineArt } from '../../src/types/lineArt';
 import type { Palette } from '../../src/types/palette';
 import type { Settings } from '../../src/types/settings';
 
-export interface InMemoryDrawingStore extends DrawingStore {
+export interface DrawingStoreControls {
   /** While full, saves reject with `DiskFullError`. Reads and deletions still work. */
   setDiskFull(isFull: boolean): void;
   /** Simulates an invalid row and missing files. */
   damageDrawing(drawingId: string): void;
 }
+
+export type InMemoryDrawingStore = DrawingStore & DrawingStoreControls;
 
 interface DrawingRecord {
   drawing: Drawing;
@@ -41,8 +43,12 @@ export function createInMemoryDrawingStore(): InMemoryDrawingStore {
     });
   }
 
+  function findDrawingByCheckIn(checkInId: string): Drawing | undefined {
+    return [...records.values()].find(({ drawing }) => drawing.checkIn?.id === checkInId)?.drawing;
+  }
+
   function isPending(checkInId: string): boolean {
-    return checkIns.has(checkInId) && ![...records.values()].some(({ drawing }) => drawing.checkIn?.id === checkInId);
+    return checkIns.has(checkInId) && !findDrawingByCheckIn(checkInId);
   }
 
   function getUndamagedRecord(drawingId: string): DrawingRecord {
@@ -58,7 +64,14 @@ export function createInMemoryDrawingStore(): InMemoryDrawingStore {
   }
 
   return {
-    saveCheckIn: (checkIn) => runSave('saveCheckIn', () => checkIns.set(checkIn.id, cloneDeep(checkIn))),
+    saveCheckIn: (checkIn) =>
+      runSave('saveCheckIn', () => {
+        checkIns.set(checkIn.id, cloneDeep(checkIn));
+        const drawing = findDrawingByCheckIn(checkIn.id);
+        if (drawing) {
+          drawing.checkIn = cloneDeep(checkIn);
+        }
+      }),
     getPendingCheckIn: () =>
       runOperation(() => sortBy([...checkIns.values()], ['createdAt']).findLast(({ id }) => isPending(id)) ?? null),
     deletePendingCheckIn: (checkInId) =>
@@ -161,6 +174,6 @@ function runOperation<Result>(operation: () => Result): Promise<Result> {
 function createSummary({ drawing, isDamaged }: DrawingRecord): DrawingSummary {
   const { id, source, createdAt, localDate, checkIn, progress } = drawing;
   const status = progress.finishedAt === null ? 'in_progress' : 'finished';
-  const fills = isDamaged ? {} : progress.fillState.fills;
-  return { id, source, createdAt, localDate, checkIn, status, fills, isDamaged };
+  const content = isDamaged ? { checkIn: null, fills: {} } : { checkIn, fills: progress.fillState.fills };
+  return { id, source, createdAt, localDate, status, isDamaged, ...content };
 }
