@@ -2,6 +2,7 @@ import type { SkImage, SkTypeface } from '@shopify/react-native-skia';
 import type { Day } from 'date-fns';
 
 import type { Rectangle, Size } from '../types/geometry';
+
 import type { FileStorage } from './fileStorage';
 
 export type FlagKey = 'lastOpenedTab' | 'hasSeenColouringHint';

@@ -1,4 +1,3 @@
-/* global print */
 // Built-ins that a phone provides and the older command-line VM lacks.
 
 function defineMethod(prototype, name, method) {
