@@ -7,7 +7,8 @@ import type { Database, SqlParameters } from '../../src/services/database';
 export interface SqlJsDatabase extends Database {
   /** While full, every INSERT and UPDATE fails with SQLite's own SQLITE_FULL. */
   setDiskFull(isFull: boolean): void;
-  closeAndReadBytes(): Buffer;
+  /** Returns every page of the file, free pages included. */
+  readFileBytes(): Buffer;
 }
 
 /** SQLite raises a lower `max_page_count` to the current page count. */
@@ -17,24 +18,27 @@ const OVERSIZED_BLOB_BYTES = 100_000;
 
 export async function createSqlJsDatabase(fileBytes: Uint8Array = new Uint8Array()): Promise<SqlJsDatabase> {
   const sqlJs = await initSqlJs();
-  const connection = new sqlJs.Database(Uint8Array.from(fileBytes));
+  let connection = new sqlJs.Database(Uint8Array.from(fileBytes));
   let isDiskFull = false;
 
-  function closeAndReadBytes(): Buffer {
-    // `export` closes and reopens the file, which discards pragmas, temporary objects and any open transaction.
-    const bytes = Buffer.from(connection.export());
+  /** Discards pragmas and any open transaction, as the end of a process does. */
+  function replaceConnection(): void {
+    // SAVEPOINT starts a transaction if none is open, so that ROLLBACK always has one to end.
+    connection.exec('SAVEPOINT closing; ROLLBACK');
+    const committedBytes = connection.export();
+    connection.close();
+    connection = new sqlJs.Database(committedBytes);
     if (isDiskFull) {
       addDiskLimit(connection);
     }
-    return bytes;
   }
 
   return {
     runScript: (sql) => runAsPromise(() => void connection.exec(sql)),
     runStatement: (sql, parameters) => runAsPromise(() => void connection.run(sql, parameters)),
     queryRows: (sql, parameters) => runAsPromise(() => queryRows(connection, sql, parameters)),
-    close: () => runAsPromise(() => void closeAndReadBytes()),
-    closeAndReadBytes,
+    close: () => runAsPromise(replaceConnection),
+    readFileBytes: () => Buffer.from(connection.export()),
     setDiskFull(isFull) {
       isDiskFull = isFull;
       removeDiskLimit(connection);
@@ -60,7 +64,8 @@ function queryRows<Row>(connection: SqlJsConnection, sql: string, parameters?: S
  * Temporary triggers make every write also need new pages, without changing the database file.
  */
 function addDiskLimit(connection: SqlJsConnection): void {
-  connection.exec('CREATE TEMP TABLE IF NOT EXISTS padding (content BLOB)');
+  // The store sets the same temp_store; changing it later would drop the triggers.
+  connection.exec('PRAGMA temp_store = MEMORY; CREATE TEMP TABLE IF NOT EXISTS padding (content BLOB)');
   const tables = queryRows<{ name: string }>(connection, `SELECT name FROM sqlite_schema WHERE type = 'table'`);
   for (const { name } of tables) {
     for (const event of ['INSERT', 'UPDATE']) {
