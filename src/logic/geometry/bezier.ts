@@ -39,3 +39,36 @@ export function getChordCount(curve: Bezier, tolerance: number): number {
   const degree = curve.length - 1;
   return Math.max(1, Math.ceil(Math.sqrt((degree * (degree - 1) * maxSecondDifference) / (8 * tolerance))));
 }
+
+/** Returns the section of `curve` from `startTime` to `endTime` as a curve of the same degree. */
+export function sliceBezier(curve: Bezier, startTime: number, endTime: number): Bezier {
+  if (startTime === 0 && endTime === 1) {
+    return curve;
+  }
+  // Control point k of the section is de Casteljau's construction with `endTime` in k steps and `startTime` in the rest.
+  return curve.map((_point, controlIndex) => {
+    const points = curve.slice();
+    for (let step = 1; step < curve.length; step++) {
+      for (let index = 0; index < curve.length - step; index++) {
+        points[index] = interpolatePoint(points[index], points[index + 1], step <= controlIndex ? endTime : startTime);
+      }
+    }
+    return points[0];
+  });
+}
+
+function getCrossProduct(first: Point, second: Point): number {
+  return first.x * second.y - first.y * second.x;
+}
+
+/** Returns the signed area between `curve` and the origin. Summed over a closed subpath, it is the exact area. */
+export function getSweptArea(curve: Bezier): number {
+  const cross = (firstIndex: number, secondIndex: number) => getCrossProduct(curve[firstIndex], curve[secondIndex]);
+  if (curve.length === 2) {
+    return cross(0, 1) / 2;
+  }
+  if (curve.length === 3) {
+    return (2 * cross(0, 1) + cross(0, 2) + 2 * cross(1, 2)) / 6;
+  }
+  return (6 * cross(0, 1) + 3 * cross(0, 2) + cross(0, 3) + 3 * cross(1, 2) + 3 * cross(1, 3) + 6 * cross(2, 3)) / 20;
+}

@@ -1,6 +1,6 @@
 import type { Point } from '../../types/geometry';
 
-import { getDistanceToSegment } from './point';
+import { getDistance, getDistanceToSegment } from './point';
 
 /** The vertices of a closed outline. The last connects to the first, which is not repeated. */
 export type Ring = Point[];
@@ -90,4 +90,42 @@ export function convertRingToPolyline(ring: Ring): Polyline {
 
 export function getDistanceToRing(point: Point, ring: Ring): number {
   return getDistanceToPolyline(point, convertRingToPolyline(ring));
+}
+
+export function getPolylineLength(polyline: Polyline): number {
+  let length = 0;
+  for (let index = 1; index < polyline.length; index++) {
+    length += getDistance(polyline[index - 1], polyline[index]);
+  }
+  return length;
+}
+
+export function expandBounds({ left, top, right, bottom }: Bounds, margin: number): Bounds {
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
+/** Returns the corners of `bounds`, clockwise from the top left. */
+export function convertBoundsToRing({ left, top, right, bottom }: Bounds): Ring {
+  return [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ];
+}
+
+export function getBoundsCentre({ left, top, right, bottom }: Bounds): Point {
+  return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+/** Returns the smallest bounds that contain the bounds of all `items`. */
+export function getCombinedBounds(items: { bounds: Bounds }[]): Bounds {
+  const combined = getBounds([]);
+  items.forEach(({ bounds }) => {
+    combined.left = Math.min(combined.left, bounds.left);
+    combined.top = Math.min(combined.top, bounds.top);
+    combined.right = Math.max(combined.right, bounds.right);
+    combined.bottom = Math.max(combined.bottom, bounds.bottom);
+  });
+  return combined;
 }

@@ -1,0 +1,33 @@
+import type { Point } from '../../types/geometry';
+
+import type { Bounds } from './polygon';
+
+export interface Segment {
+  start: Point;
+  end: Point;
+}
+
+/** Returns twice the signed area of the triangle; its sign tells on which side of `segment` the point lies. */
+function getSide({ start, end }: Segment, point: Point): number {
+  return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
+}
+
+/** Returns the fraction of `segment` at which `other` crosses it, or null. Segments that only touch do not cross. */
+export function findCrossingFraction(segment: Segment, other: Segment): number | null {
+  const startSide = getSide(other, segment.start);
+  const endSide = getSide(other, segment.end);
+  if (startSide * endSide >= 0 || getSide(segment, other.start) * getSide(segment, other.end) >= 0) {
+    return null;
+  }
+  return startSide / (startSide - endSide);
+}
+
+/** Tests the bounding box of the segment from `start` to `end`, so a diagonal near miss counts. */
+export function isSegmentNearBounds(start: Point, end: Point, bounds: Bounds): boolean {
+  return (
+    (start.x >= bounds.left || end.x >= bounds.left) &&
+    (start.x <= bounds.right || end.x <= bounds.right) &&
+    (start.y >= bounds.top || end.y >= bounds.top) &&
+    (start.y <= bounds.bottom || end.y <= bounds.bottom)
+  );
+}

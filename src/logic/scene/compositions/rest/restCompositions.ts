@@ -1,0 +1,5 @@
+import type { Composition } from '../../composition';
+
+import { crescentVillage } from './crescentVillage';
+
+export const REST_COMPOSITIONS: Composition[] = [crescentVillage];

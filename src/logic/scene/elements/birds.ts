@@ -1,0 +1,66 @@
+import { addMirrorImage } from '../kit/paths';
+import { createCircle, createEllipse } from '../kit/shapes';
+import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
+
+/** Faces right with its feet on the origin. 190 long, with 3 regions. */
+export const songbird: SceneElement = {
+  accessibilityLabel: 'Songbird',
+  linePathData: 'M-4 -28L-2 2M16 -28L18 2',
+  parts: [
+    { paletteSlot: 'ink', pathData: 'M60 -110L82 -103L60 -97Z' },
+    {
+      name: 'body',
+      paletteSlot: 'sky',
+      pathData:
+        'M66 -106C60 -138 12 -140 2 -106C-6 -84 -40 -70 -112 -62L-104 -42L-54 -44C-28 -14 66 -6 68 -76Q68 -92 66 -106Z',
+      solidPathData: createCircle({ x: 45, y: -110, radius: 4.5 }),
+      parts: [{ name: 'breast', paletteSlot: 'coral', pathData: 'M80 -94C44 -96 22 -80 10 -60L-30 -10H80Z' }],
+    },
+    {
+      name: 'wing',
+      paletteSlot: 'deep',
+      pathData: 'M18 -88C40 -62 8 -30 -66 -50C-42 -68 -8 -108 18 -88Z',
+      detailPathData: 'M-40 -56Q-26 -56 -16 -60',
+    },
+  ],
+};
+
+/** Flies to the right, centred on the origin. 200 long, with 2 regions. */
+export const swallow: SceneElement = {
+  accessibilityLabel: 'Swallow',
+  parts: [
+    { name: 'far wing', paletteSlot: 'sky', pathData: 'M44 4C40 48 6 82 -46 96C-20 68 -6 42 -6 8Z' },
+    {
+      name: 'body',
+      paletteSlot: 'deep',
+      pathData:
+        'M92 -12L76 -18C68 -32 50 -30 40 -22C36 -66 0 -96 -58 -104C-26 -74 -10 -48 -8 -16C-40 -8 -72 -12 -108 -22C-92 -6 -76 2 -60 6C-74 14 -88 26 -98 42C-66 22 -40 20 -10 22C34 26 66 16 78 -4Z',
+      solidPathData: createCircle({ x: 61, y: -12, radius: 3.8 }),
+      detailPathData: 'M-14 -76Q10 -58 16 -34',
+    },
+  ],
+};
+
+/** 64 wide, with no region. */
+export const distantBird: SceneElement = {
+  accessibilityLabel: 'Distant bird',
+  detailPathData: 'M-32 -4Q-14 -16 0 6Q12 -18 32 -10',
+};
+
+const butterflyWings: ScenePart = {
+  name: 'wing',
+  pathData: 'M0 -6C12 -38 42 -54 60 -44C66 -22 54 -2 36 4C52 16 46 44 26 44C10 44 2 26 0 12Z',
+  solidPathData: createCircle({ x: 26, y: 26, radius: 4.5 }),
+};
+
+/** Centred on the origin. 125 wide, with 2 regions. */
+export const butterfly: SceneElement = {
+  accessibilityLabel: 'Butterfly',
+  paletteSlot: 'gold',
+  parts: [
+    butterflyWings,
+    placeElement(butterflyWings, { isMirrored: true }),
+    { paletteSlot: 'ink', pathData: createEllipse({ y: 2, radiusX: 4, radiusY: 26 }) },
+  ],
+  detailPathData: addMirrorImage('M-1 -24Q-4 -44 -14 -56'),
+};

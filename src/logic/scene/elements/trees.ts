@@ -1,0 +1,64 @@
+import { createScallops } from '../kit/alongPath';
+import { addMirrorImage, createSymmetricShape, repeatPath } from '../kit/paths';
+import { createEllipse } from '../kit/shapes';
+import type { SceneElement } from '../sceneElement';
+
+// Trees for the middle distance. Each stands on the origin, is about 230 tall and keeps its regions down to scale 0.6.
+
+const FIR_TIER_LINES = 'M-24 -158Q0 -146 24 -158M-38 -98Q0 -82 38 -98';
+
+export const fir: SceneElement = {
+  accessibilityLabel: 'Fir',
+  paletteSlot: 'pine',
+  parts: [
+    { paletteSlot: 'ink', pathData: 'M-4 -34L-5 6H5L4 -34Z' },
+    {
+      pathData: createSymmetricShape(
+        'M0 -240C-8 -208 -22 -184 -44 -164Q-34 -158 -23 -158C-32 -136 -46 -118 -64 -104Q-50 -96 -37 -98C-46 -74 -62 -54 -82 -40C-56 -26 -26 -24 0 -24',
+      ),
+      parts: [
+        { minDensity: 0.5, linePathData: FIR_TIER_LINES },
+        { maxDensity: 0.5, detailPathData: FIR_TIER_LINES },
+        { detailPathData: addMirrorImage('M-26 -70Q-31 -56 -41 -45') },
+      ],
+    },
+  ],
+};
+
+export const poplar: SceneElement = {
+  accessibilityLabel: 'Poplar',
+  paletteSlot: 'leaf',
+  parts: [
+    { pathData: 'M0 -32C-62 -34 -56 -140 2 -236C54 -140 62 -34 0 -32Z' },
+    {
+      linePathData: 'M0 6V-72',
+      detailPathData: 'M0 -70V-132M0 -58Q-16 -68 -22 -88M0 -76Q16 -86 21 -106M0 -100Q-11 -108 -15 -122',
+    },
+  ],
+};
+
+export const roundTree: SceneElement = {
+  accessibilityLabel: 'Tree',
+  paletteSlot: 'leaf',
+  parts: [
+    {
+      pathData: createScallops(createEllipse({ y: -132, radiusX: 70, radiusY: 76, rotation: 10 }), {
+        width: 52,
+        height: 14,
+      }),
+      detailPathData: repeatPath('M-10 0Q0 11 10 0', [
+        { x: -38, y: -156 },
+        { x: 36, y: -166 },
+      ]),
+    },
+    { linePathData: 'M0 6C2 -40 -2 -90 0 -140M0 -76Q-22 -88 -32 -114M0 -94Q22 -104 30 -128' },
+  ],
+};
+
+/** 150 wide and 75 tall. */
+export const bush: SceneElement = {
+  accessibilityLabel: 'Bush',
+  paletteSlot: 'pine',
+  pathData: 'M-68 0C-86 -20 -68 -50 -44 -42C-44 -78 6 -88 18 -56C40 -70 64 -52 56 -32C78 -32 82 -8 70 0Q0 8 -68 0Z',
+  detailPathData: 'M-44 -42Q-34 -38 -30 -28M56 -32Q46 -30 40 -22',
+};

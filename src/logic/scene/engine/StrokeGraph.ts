@@ -1,0 +1,134 @@
+import type { Point } from '../../../types/geometry';
+import { getDistance, interpolateNumber, interpolatePoint, projectOntoSegment } from '../../geometry/point';
+import { findCrossingFraction } from '../../geometry/segment';
+
+import type { FlatPath, PathSample } from './flatPath';
+import { SegmentGrid } from './SegmentGrid';
+import type { Stroke } from './visibleInk';
+
+export interface Vertex extends Point {
+  /** The edges that start here. */
+  edges: Edge[];
+}
+
+/** The stretch of a stroke that an edge stands for. */
+interface EdgeSource {
+  /** Null for an edge that closes a gap. */
+  stroke: Stroke | null;
+  startPosition: number;
+  endPosition: number;
+}
+
+/** One direction of a chord. The cell that it borders is on its right. */
+export class Edge {
+  readonly stroke: Stroke | null;
+  readonly startPosition: number;
+  readonly endPosition: number;
+  /** The same chord in the other direction. */
+  readonly twin: Edge;
+
+  constructor(
+    readonly start: Vertex,
+    readonly end: Vertex,
+    { stroke, startPosition, endPosition }: EdgeSource,
+    twin?: Edge,
+  ) {
+    this.stroke = stroke;
+    this.startPosition = startPosition;
+    this.endPosition = endPosition;
+    this.twin = twin ?? new Edge(end, start, { stroke, startPosition: endPosition, endPosition: startPosition }, this);
+  }
+}
+
+export function getTotalLength(edges: Edge[]): number {
+  return edges.reduce((length, edge) => length + getDistance(edge.start, edge.end), 0);
+}
+
+/** The visible strokes of a page, joined wherever they meet. */
+export class StrokeGraph {
+  readonly vertices: Vertex[] = [];
+  /** Holds one direction of each chord. */
+  readonly grid = new SegmentGrid<Edge>();
+  /** The vertex at which each closed path starts and ends. */
+  private readonly seamVertices = new Map<FlatPath, Vertex>();
+
+  addStroke(stroke: Stroke): void {
+    const { path, samples } = stroke;
+    let start = this.getSampleVertex(path, samples[0]);
+    for (let index = 1; index < samples.length; index++) {
+      const end = this.getSampleVertex(path, samples[index]);
+      this.addChord(start, end, {
+        stroke,
+        startPosition: samples[index - 1].position,
+        endPosition: samples[index].position,
+      });
+      start = end;
+    }
+  }
+
+  /** Adds a chord, with a vertex wherever it crosses an earlier one. */
+  addChord(start: Vertex, end: Vertex, source: EdgeSource): void {
+    const chord = { start, end };
+    const crossings: { edge: Edge; fraction: number }[] = [];
+    this.grid.findNearSegment(chord, 0).forEach((edge) => {
+      const fraction = edge.end === start ? null : findCrossingFraction(chord, edge);
+      if (fraction !== null) {
+        crossings.push({ edge, fraction });
+      }
+    });
+    crossings.sort((first, second) => first.fraction - second.fraction);
+
+    let vertex = start;
+    let { startPosition } = source;
+    crossings.forEach(({ edge, fraction }) => {
+      const junction = this.splitEdge(edge, interpolatePoint(start, end, fraction));
+      const endPosition = interpolateNumber(source.startPosition, source.endPosition, fraction);
+      this.addEdge(vertex, junction, { stroke: source.stroke, startPosition, endPosition });
+      vertex = junction;
+      startPosition = endPosition;
+    });
+    this.addEdge(vertex, end, { stroke: source.stroke, startPosition, endPosition: source.endPosition });
+  }
+
+  /** Returns a new vertex at the point of `edge` that is nearest to `point`. */
+  splitEdge(edge: Edge, point: Point): Vertex {
+    const { start, end, stroke, startPosition, endPosition } = edge;
+    const fraction = projectOntoSegment(point, start, end);
+    const vertex = this.addVertex(interpolatePoint(start, end, fraction));
+    const position = interpolateNumber(startPosition, endPosition, fraction);
+    this.removeEdge(edge);
+    this.addEdge(start, vertex, { stroke, startPosition, endPosition: position });
+    this.addEdge(vertex, end, { stroke, startPosition: position, endPosition });
+    return vertex;
+  }
+
+  /** Removes `edge` and its twin. */
+  removeEdge(edge: Edge): void {
+    [edge, edge.twin].forEach((direction) => {
+      direction.start.edges = direction.start.edges.filter((other) => other !== direction);
+      this.grid.removeSegment(direction);
+    });
+  }
+
+  private addEdge(start: Vertex, end: Vertex, source: EdgeSource): void {
+    const edge = new Edge(start, end, source);
+    start.edges.push(edge);
+    end.edges.push(edge.twin);
+    this.grid.addSegment(edge);
+  }
+
+  private addVertex({ x, y }: Point): Vertex {
+    const vertex = { x, y, edges: [] };
+    this.vertices.push(vertex);
+    return vertex;
+  }
+
+  private getSampleVertex(path: FlatPath, sample: PathSample): Vertex {
+    if (!path.isClosed || (sample.position > 0 && sample.position < path.curves.length)) {
+      return this.addVertex(sample);
+    }
+    const vertex = this.seamVertices.get(path) ?? this.addVertex(sample);
+    this.seamVertices.set(path, vertex);
+    return vertex;
+  }
+}

@@ -1,0 +1,54 @@
+import type { PaletteSlot } from '../../../data/kindPalettes';
+import type { LineArt } from '../../../types/lineArt';
+import { PALETTE_SIZE } from '../../../types/palette';
+import { encodePathData } from '../../geometry/pathData';
+import { orderSlots } from '../scenePalette';
+
+import { findCells } from './cells';
+import { convertSectionToSubpath } from './flatPath';
+import { joinStrokes } from './joinStrokes';
+import type { Layer } from './layer';
+import { mergeCells } from './mergeCells';
+import { placeLabels } from './placeLabels';
+import { createRegionShapes, listClosedGaps, measureSubjectBlending } from './regionShapes';
+import type { Repair } from './repair';
+import { trimDetails } from './trimDetails';
+import { findVisibleInk } from './visibleInk';
+
+export interface LineArtBuild {
+  lineArt: LineArt;
+  /** The palette slot of each colour index. */
+  slotOrder: PaletteSlot[];
+  /** The fraction of the subject's silhouette that has the same colour index on both sides. */
+  subjectBlending: number;
+  repairs: Repair[];
+}
+
+/** Draws the visible lines of `layers`, the first of which must cover the page, and makes a region of each cell. */
+export function buildLineArt(layers: Layer[]): LineArtBuild {
+  const visibleInk = findVisibleInk(layers);
+  const graph = joinStrokes(visibleInk.strokes);
+  const cellMap = findCells(graph, layers);
+  const mergeRepairs = mergeCells(graph, cellMap);
+  const { shapes, inkSubpaths } = createRegionShapes(cellMap);
+  const detailInk = trimDetails(visibleInk, graph);
+  const { labels, details, repairs: labelRepairs } = placeLabels(shapes, detailInk);
+
+  const regions = shapes.map(({ subpaths, name }, index) => ({
+    index,
+    pathD: encodePathData(subpaths),
+    suggestedColourIndex: index % PALETTE_SIZE,
+    ...labels[index],
+    name,
+  }));
+  return {
+    lineArt: {
+      regions,
+      detailPathD: encodePathData(details.map(convertSectionToSubpath)),
+      solidPathD: encodePathData(inkSubpaths.concat(detailInk.marks)),
+    },
+    slotOrder: orderSlots(shapes.map(({ area, cell }) => ({ area, ...cell.layer.attributes }))),
+    subjectBlending: measureSubjectBlending(shapes, cellMap),
+    repairs: mergeRepairs.concat(shapes.flatMap(listClosedGaps), labelRepairs),
+  };
+}

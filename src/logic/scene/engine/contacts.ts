@@ -1,0 +1,83 @@
+import { pageStrokeWidths } from '../../../theme/tokens';
+import { getDistance } from '../../geometry/point';
+
+import type { PathSample } from './flatPath';
+
+/** A measurement at one point of a detail line. */
+export interface Probe {
+  sample: PathSample;
+  /** From the start of the line. */
+  arcLength: number;
+  /** To the edge of the nearest other ink; negative inside it. */
+  inkDistance: number;
+}
+
+/** In page units: the largest distance between consecutive probes. */
+export const PROBE_SPACING = 4;
+/** In page units: the narrowest strip of paper that reads as an opening. */
+export const MIN_INK_GAP = 3.5;
+
+const CONTACT_DISTANCE = pageStrokeWidths.detail / 2 + MIN_INK_GAP;
+const SELF_CONTACT_DISTANCE = pageStrokeWidths.detail + MIN_INK_GAP;
+/** A line has looped back when it is this many times further from an earlier point along itself than directly. */
+const MIN_LOOP_RATIO = 4;
+const MIN_LOOP_LENGTH = 12;
+/** A line whose centre comes this near the edge of other ink is meant to join it. */
+const JOIN_DISTANCE = 1;
+
+function closesLoop(probes: Probe[], index: number): boolean {
+  const { sample, arcLength } = probes[index];
+  let earlierIndex = 0;
+  while (earlierIndex < index && arcLength - probes[earlierIndex].arcLength >= MIN_LOOP_LENGTH) {
+    const distance = getDistance(sample, probes[earlierIndex].sample);
+    if (distance < SELF_CONTACT_DISTANCE && arcLength - probes[earlierIndex].arcLength > MIN_LOOP_RATIO * distance) {
+      return true;
+    }
+    // The probes in between are too near this one to be in contact.
+    earlierIndex += Math.max(1, Math.floor((distance - SELF_CONTACT_DISTANCE) / PROBE_SPACING));
+  }
+  return false;
+}
+
+/** Returns true if the line goes straight into other ink and straight out, as opposed to grazing it or touching twice. */
+function isCleanJoin(contact: Probe[]): boolean {
+  const distances = contact.map(({ inkDistance }) => inkDistance);
+  const minDistance = Math.min(...distances);
+  const joinIndex = distances.indexOf(minDistance);
+  return (
+    minDistance < JOIN_DISTANCE &&
+    distances.every(
+      (distance, index) => index === joinIndex || distance > distances[index < joinIndex ? index + 1 : index - 1],
+    )
+  );
+}
+
+/**
+ * Returns the stretches of a detail line that can be drawn. Each joins other ink at most once and never meets itself,
+ * so it cannot complete a loop; everywhere else it leaves an opening.
+ */
+export function findOpenStretches(probes: Probe[]): Probe[][] {
+  const stretches: Probe[][] = [];
+  let stretchStart = 0;
+  let hasJoined = false;
+  let index = 0;
+  while (index < probes.length) {
+    let contactEnd = index;
+    let hasLoop = closesLoop(probes, index);
+    while (contactEnd < probes.length && probes[contactEnd].inkDistance < CONTACT_DISTANCE) {
+      hasLoop ||= closesLoop(probes, contactEnd);
+      contactEnd++;
+    }
+    const hasContact = contactEnd > index;
+    const nextIndex = hasContact ? contactEnd : index + 1;
+    if (hasContact && !hasLoop && !hasJoined && isCleanJoin(probes.slice(index, contactEnd))) {
+      hasJoined = true;
+    } else if (hasContact || hasLoop) {
+      stretches.push(probes.slice(stretchStart, index));
+      stretchStart = nextIndex;
+    }
+    index = nextIndex;
+  }
+  stretches.push(probes.slice(stretchStart));
+  return stretches.filter((stretch) => stretch.length > 1);
+}

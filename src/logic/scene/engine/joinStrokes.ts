@@ -1,0 +1,104 @@
+import type { Point } from '../../../types/geometry';
+import { convertRingToSubpath } from '../../geometry/pathData';
+import { getDistance, interpolatePoint, projectOntoSegment } from '../../geometry/point';
+import { convertBoundsToRing } from '../../geometry/polygon';
+
+import { createFlatPath } from './flatPath';
+import { PAGE_BOUNDS } from './page';
+import { SEARCH_RADIUS } from './SegmentGrid';
+import { getTotalLength, StrokeGraph, type Edge, type Vertex } from './StrokeGraph';
+import type { Stroke } from './visibleInk';
+
+/** In page units, between centre lines. Two outlines that come closer than this appear to touch. */
+export const MIN_GAP_WIDTH = SEARCH_RADIUS;
+const MIN_FREE_END_LENGTH = 10;
+
+/** Removes the line that ends at `vertex` if it sticks out too little to look intended. */
+export function removeStub(graph: StrokeGraph, vertex: Vertex): void {
+  if (vertex.edges.length !== 1) {
+    return;
+  }
+  let lastEdge = vertex.edges[0];
+  const stubEdges = [lastEdge];
+  while (getTotalLength(stubEdges) < MIN_FREE_END_LENGTH) {
+    const { edges } = lastEdge.end;
+    if (edges.length !== 2) {
+      stubEdges.forEach((edge) => graph.removeEdge(edge));
+      return;
+    }
+    lastEdge = edges[0] === lastEdge.twin ? edges[1] : edges[0];
+    stubEdges.push(lastEdge);
+  }
+}
+
+function hasEdgeTowards(vertex: Vertex, target: Point): boolean {
+  const { x, y, edges } = vertex;
+  for (let index = 0; index < edges.length; index++) {
+    const { end } = edges[index];
+    if ((end.x - x) * (target.x - x) + (end.y - y) * (target.y - y) > 0) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function getEndVertex(edge: Edge, fraction: number): Vertex | null {
+  if (fraction === 0) {
+    return edge.start;
+  }
+  return fraction === 1 ? edge.end : null;
+}
+
+/**
+ * Returns the nearest edge across a gap from `vertex`. A gap is a local minimum of the distance between two lines;
+ * the sides of a wedge are as close, but keep converging until they meet.
+ */
+function findGap(graph: StrokeGraph, vertex: Vertex): { edge: Edge; endVertex: Vertex | null } | null {
+  let gap = null;
+  let gapWidth = MIN_GAP_WIDTH;
+  const edges = graph.grid.findNearPoint(vertex);
+  for (let index = 0; index < edges.length; index++) {
+    const edge = edges[index];
+    if (edge.start === vertex || edge.end === vertex) {
+      continue;
+    }
+    const fraction = projectOntoSegment(vertex, edge.start, edge.end);
+    const nearestPoint = interpolatePoint(edge.start, edge.end, fraction);
+    const width = getDistance(vertex, nearestPoint);
+    if (width === 0 || width >= gapWidth || hasEdgeTowards(vertex, nearestPoint)) {
+      continue;
+    }
+    const endVertex = getEndVertex(edge, fraction);
+    if (!endVertex || !hasEdgeTowards(endVertex, vertex)) {
+      gap = { edge, endVertex };
+      gapWidth = width;
+    }
+  }
+  return gap;
+}
+
+/** Bridges each gap at `vertex`, so that what looks closed is closed. Returns true if there was one. */
+export function closeGaps(graph: StrokeGraph, vertex: Vertex): boolean {
+  const gap = vertex.edges.length > 0 ? findGap(graph, vertex) : null;
+  if (!gap) {
+    return false;
+  }
+  graph.addChord(vertex, gap.endVertex ?? graph.splitEdge(gap.edge, vertex), {
+    stroke: null,
+    startPosition: 0,
+    endPosition: 1,
+  });
+  closeGaps(graph, vertex);
+  return true;
+}
+
+/** Joins `strokes` and the edge of the page into a graph whose cells are the cells that a reader sees. */
+export function joinStrokes(strokes: Stroke[]): StrokeGraph {
+  const graph = new StrokeGraph();
+  const pageEdge = createFlatPath(convertRingToSubpath(convertBoundsToRing(PAGE_BOUNDS)), () => 0);
+  graph.addStroke({ path: pageEdge, samples: pageEdge.samples, zIndex: Infinity });
+  strokes.forEach((stroke) => graph.addStroke(stroke));
+  graph.vertices.forEach((vertex) => removeStub(graph, vertex));
+  graph.vertices.forEach((vertex) => closeGaps(graph, vertex));
+  return graph;
+}

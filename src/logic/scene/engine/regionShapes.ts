@@ -1,0 +1,98 @@
+import { maxBy, sumBy } from 'es-toolkit';
+
+import { PALETTE_SIZE } from '../../../types/palette';
+import { getSweptArea } from '../../geometry/bezier';
+import type { Label } from '../../geometry/labelPoint';
+import type { Subpath } from '../../geometry/pathData';
+import { getDistance } from '../../geometry/point';
+import type { Polygon } from '../../geometry/polygon';
+
+import { traceLoops, type Cell, type CellMap } from './cells';
+import { restoreCurves } from './edgeRuns';
+import { getLayerName } from './layer';
+import type { Repair } from './repair';
+
+export interface RegionShape {
+  cell: Cell;
+  name: string;
+  /** Clear of the outline, but not yet of detail lines. */
+  label: Label;
+  /** The chords of the cell. */
+  polygon: Polygon;
+  /** The final outline. */
+  subpaths: Subpath[];
+  /** The exact area of `subpaths`. */
+  area: number;
+}
+
+/** In page units. A loop smaller than this both ways vanishes on the output grid. */
+const MIN_LOOP_SIZE = 0.1;
+/** Lines that were closer than this were drawn to meet. */
+const MIN_REPORTED_GAP_WIDTH = 3;
+
+function traceCell(cell: Cell): Pick<RegionShape, 'polygon' | 'subpaths' | 'area'> {
+  const loops = traceLoops(cell.edges).filter(
+    ({ bounds }) => Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top) >= MIN_LOOP_SIZE,
+  );
+  const subpaths = loops.map(({ edges }) => restoreCurves(edges));
+  return {
+    polygon: loops.map(({ ring }) => ring),
+    subpaths,
+    area: sumBy(subpaths, ({ curves }) => sumBy(curves, getSweptArea)),
+  };
+}
+
+/** Returns the regions by descending area, and the outlines of the ink cells, each of which lies in one region. */
+export function createRegionShapes({ cells, cellsByEdge }: CellMap): { shapes: RegionShape[]; inkSubpaths: Subpath[] } {
+  const shapes = cells.flatMap((cell) =>
+    cell.label ? { cell, name: getLayerName(cell.layer), label: cell.label, ...traceCell(cell) } : [],
+  );
+  const shapesByCell = new Map<Cell | undefined, RegionShape>(shapes.map((shape) => [shape.cell, shape]));
+
+  // Regions must cover the page, so each ink cell joins a neighbour. One amid other ink waits until that ink has.
+  const inkSubpaths: Subpath[] = [];
+  const inkCells = cells.filter(({ isInk }) => isInk);
+  for (let pass = 0; pass < inkCells.length && shapesByCell.size < cells.length; pass++) {
+    for (const cell of inkCells.filter((inkCell) => !shapesByCell.has(inkCell))) {
+      const sharedEdges = cell.edges.filter(({ twin }) => shapesByCell.has(cellsByEdge.get(twin)));
+      const longestEdge = maxBy(sharedEdges, ({ start, end }) => getDistance(start, end));
+      const hostShape = longestEdge && shapesByCell.get(cellsByEdge.get(longestEdge.twin));
+      if (hostShape) {
+        const { subpaths, area } = traceCell(cell);
+        inkSubpaths.push(...subpaths);
+        hostShape.subpaths.push(...subpaths);
+        hostShape.area += area;
+        shapesByCell.set(cell, hostShape);
+      }
+    }
+  }
+  return { shapes: shapes.sort((first, second) => second.area - first.area), inkSubpaths };
+}
+
+/** Returns the fraction of the subject's silhouette that has the same colour index on both sides. */
+export function measureSubjectBlending(shapesByArea: RegionShape[], { cellsByEdge }: CellMap): number {
+  const colourIndices = new Map(shapesByArea.map(({ cell }, rank) => [cell, rank % PALETTE_SIZE]));
+  let silhouetteLength = 0;
+  let blendedLength = 0;
+  for (const { cell } of shapesByArea.filter((shape) => shape.cell.layer.attributes.isSubject)) {
+    cell.edges.forEach(({ start, end, twin }) => {
+      const neighbour = cellsByEdge.get(twin);
+      if (neighbour && !neighbour.layer.attributes.isSubject) {
+        const length = getDistance(start, end);
+        silhouetteLength += length;
+        blendedLength += colourIndices.get(neighbour) === colourIndices.get(cell) ? length : 0;
+      }
+    });
+  }
+  return silhouetteLength > 0 ? blendedLength / silhouetteLength : 0;
+}
+
+/** Lists the places where two lines around `shape` nearly touched and were joined. */
+export function listClosedGaps({ cell, name }: RegionShape): Repair[] {
+  return cell.edges
+    .filter(
+      ({ stroke, start, end, startPosition }) =>
+        !stroke && startPosition === 0 && getDistance(start, end) > MIN_REPORTED_GAP_WIDTH,
+    )
+    .map(({ start }) => ({ kind: 'closedGap', name, x: start.x, y: start.y }));
+}

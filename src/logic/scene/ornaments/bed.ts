@@ -1,0 +1,71 @@
+import { getCountForDensity } from '../composition';
+import { broadLeaf } from '../elements/leaves';
+import { createFern } from '../elements/plants';
+import { PAGE_CENTRE } from '../engine/page';
+import { createDots, getRadialPlacements } from '../kit/patterns';
+import { createCircle, createRosette } from '../kit/shapes';
+import { placeElement, type ScenePart } from '../sceneElement';
+
+import type { OrnamentContext } from './ornament';
+
+// Each bed is drawn around an origin at the bottom centre of the frame.
+
+function addMirroredCopy(part: ScenePart): ScenePart[] {
+  return [part, placeElement(part, { isMirrored: true })];
+}
+
+/** Three blooms among spreading foliage. */
+function createPosy({ random, motifs }: OrnamentContext): ScenePart[] {
+  const [mainBloom, sideBloom = mainBloom] = random.shuffleItems(motifs.blooms);
+  const leaf = random.pickItem(motifs.leaves);
+  const outerFoliage = random.getBoolean()
+    ? createFern({ spine: 'M70 30C130 -60 230 -110 350 -84', width: 130 })
+    : placeElement(broadLeaf, { x: 120, y: 0, rotation: 64 });
+  const side: ScenePart = {
+    parts: [
+      outerFoliage,
+      placeElement(leaf, { x: 50, y: -84, rotation: 44, scale: 1.15 }),
+      { ...placeElement(sideBloom, { x: 128, y: -30, scale: 0.9, rotation: 20 }), minDensity: 0.2 },
+    ],
+  };
+  return [...addMirroredCopy(side), placeElement(mainBloom, { y: -72, scale: 1.35 })];
+}
+
+/** Half a mandala, with leaves for its rays. */
+function createRisingMandala({ random, density, motifs }: OrnamentContext): ScenePart[] {
+  const leaf = random.pickItem(motifs.leaves);
+  const centre = { x: 0, y: 110 };
+  const rays = getRadialPlacements({
+    ...centre,
+    count: getCountForDensity(density, 2, 3) * 2 + 1,
+    radius: 176,
+    startAngle: -143,
+    endAngle: -37,
+  });
+  return [
+    ...rays.map((placement) => placeElement(leaf, { ...placement, scale: 1.12 })),
+    {
+      accessibilityLabel: 'Rosette',
+      paletteSlot: 'coral',
+      pathData: createRosette({ ...centre, count: 22, innerRadius: 196, outerRadius: 214 }),
+      solidPathData: createDots(getRadialPlacements({ ...centre, count: 22, radius: 188 }), 5),
+      parts: [{ paletteSlot: 'gold', pathData: createCircle({ ...centre, radius: 160 }) }],
+    },
+  ];
+}
+
+/** A fan of broad leaves behind one bloom. */
+function createLeafFan({ random, motifs }: OrnamentContext): ScenePart[] {
+  return [
+    ...addMirroredCopy(placeElement(broadLeaf, { x: 50, y: 10, rotation: 70, scale: 1.05 })),
+    ...addMirroredCopy(placeElement(broadLeaf, { x: 20, y: 10, rotation: 38, scale: 1 })),
+    placeElement(random.pickItem(motifs.leaves), { y: -70, scale: 1.1 }),
+    placeElement(random.pickItem(motifs.blooms), { y: -36, scale: 1.1 }),
+  ];
+}
+
+/** The ornament of the stomach: it rises from the bottom centre. */
+export function createBed(context: OrnamentContext): ScenePart[] {
+  const parts = context.random.pickItem([createPosy, createRisingMandala, createLeafFan])(context);
+  return [placeElement({ parts }, { x: PAGE_CENTRE, y: context.frame.bottom })];
+}

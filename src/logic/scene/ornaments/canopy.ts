@@ -1,0 +1,104 @@
+import { getCountForDensity } from '../composition';
+import { createSprig } from '../elements/plants';
+import { PAGE_CENTRE } from '../engine/page';
+import { createScallops, getPointsAlong, spreadEvenly } from '../kit/alongPath';
+import { createDots, createRays } from '../kit/patterns';
+import { createArc, createCircle } from '../kit/shapes';
+import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
+
+import { mirrorAcrossPage, type OrnamentContext } from './ornament';
+
+/** Two leafy boughs from the top corners that meet at a bloom. */
+function createGarland({ random, density, frame, motifs }: OrnamentContext): ScenePart[] {
+  const { left, top } = frame;
+  const bough = createSprig({
+    stem: `M${left - 10} ${top + 108}C${left + 90} ${top + 70} 220 ${top + 62} 322 ${top + 78}`,
+    leaf: random.pickItem(motifs.leaves),
+    leafCount: getCountForDensity(density, 4, left > 0 ? 5 : 6),
+    leafScale: 0.96,
+    bareFraction: 0.1,
+  });
+  const bloom = placeElement(random.pickItem(motifs.blooms), {
+    x: PAGE_CENTRE,
+    y: top + 52,
+    scale: 0.9,
+    rotation: 180,
+  });
+  return [bough, mirrorAcrossPage(bough), bloom];
+}
+
+/** A row of lace fans. */
+function createValance({ random, density, frame }: OrnamentContext): ScenePart[] {
+  const fanCount = getCountForDensity(density, 4, 5);
+  const radius = (frame.right - frame.left) / fanCount / 2;
+  const createHem = (hemRadius: number) => createArc({ radius: hemRadius, startAngle: 0, endAngle: 180 });
+  const decoration = random.getBoolean()
+    ? {
+        solidPathData: createDots(
+          getPointsAlong(createHem(radius - 16), { spacing: (Math.PI * (radius - 16)) / 8 }),
+          5,
+        ),
+      }
+    : {
+        detailPathData: createRays({
+          count: 7,
+          startAngle: 22.5,
+          endAngle: 157.5,
+          innerRadius: radius,
+          outerRadius: radius - 34,
+        }),
+      };
+  const fan: SceneElement = {
+    accessibilityLabel: 'Canopy',
+    paletteSlot: 'rose',
+    pathData: createScallops(createCircle({ radius }), { width: (Math.PI * radius) / 8, height: 14 }),
+    ...decoration,
+    parts: [
+      {
+        maxDensity: 0.2,
+        detailPathData: createRays({
+          count: 5,
+          startAngle: 30,
+          endAngle: 150,
+          innerRadius: 30,
+          outerRadius: radius - 52,
+        }),
+      },
+      {
+        minDensity: 0.2,
+        paletteSlot: 'cream',
+        pathData: createCircle({ radius: radius - 48 }),
+        detailPathData: createRays({
+          count: 3,
+          startAngle: 45,
+          endAngle: 135,
+          innerRadius: 12,
+          outerRadius: radius - 76,
+        }),
+      },
+    ],
+  };
+  return spreadEvenly(fanCount, frame.left + radius, frame.right - radius).map((x) =>
+    placeElement(fan, { x, y: frame.top }),
+  );
+}
+
+/** Hanging foliage that is longest in the corners, so that it forms an arch. */
+function createFringe({ random, density, frame, motifs }: OrnamentContext): ScenePart[] {
+  const leaf = random.pickItem(motifs.leaves);
+  const sideCount = getCountForDensity(density, 4, 6);
+  const hangLeaf = (fraction: number) =>
+    placeElement(leaf, {
+      x: PAGE_CENTRE - fraction * (PAGE_CENTRE - frame.left - 14),
+      y: frame.top - 26,
+      rotation: 180 - 24 * fraction,
+      scale: 1.15 + 0.75 * fraction ** 2,
+    });
+  const side = { parts: spreadEvenly(sideCount, 1 / sideCount, 1).map(hangLeaf) };
+  return [hangLeaf(0), side, mirrorAcrossPage(side)];
+}
+
+/** The ornament of the head: it spans the top of the page. */
+export function createCanopy(context: OrnamentContext): ScenePart[] {
+  return context.random.pickItem([createGarland, createValance, createFringe])(context);
+}

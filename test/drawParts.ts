@@ -1,0 +1,18 @@
+import { expandBounds } from '../src/logic/geometry/polygon';
+import { createRandom } from '../src/logic/random';
+import { buildLineArt, type LineArtBuild } from '../src/logic/scene/engine/buildLineArt';
+import { LayerBuilder } from '../src/logic/scene/engine/LayerBuilder';
+import { PAGE_BOUNDS } from '../src/logic/scene/engine/page';
+import { scatterElements } from '../src/logic/scene/engine/scatterElements';
+import { createRectangle } from '../src/logic/scene/kit/shapes';
+import type { ScenePart } from '../src/logic/scene/sceneElement';
+
+const PAPER: ScenePart = { accessibilityLabel: 'Paper', pathData: createRectangle(expandBounds(PAGE_BOUNDS, 50)) };
+
+/** Runs `parts` through the scene engine on a plain background named "Paper", with no ornaments or weather. */
+export function drawParts(parts: ScenePart[], { density = 1 } = {}): LineArtBuild {
+  const builder = new LayerBuilder({ density, weather: [] });
+  const layers = builder.buildLayers([PAPER, ...parts]);
+  scatterElements(layers, builder, createRandom(1));
+  return buildLineArt(layers);
+}
