@@ -27,7 +27,8 @@ export interface CheckInRow {
   need: string;
 }
 
-const IS_PENDING = 'NOT EXISTS (SELECT 1 FROM drawings WHERE drawings.check_in_id = check_ins.id)';
+/** ORDER BY lets SQLite merge the two indexes in one pass. */
+const IS_PENDING = 'id IN (SELECT id FROM check_ins EXCEPT SELECT check_in_id FROM drawings ORDER BY id)';
 
 export function parseCheckInRow(row: CheckInRow): CheckIn {
   return {

@@ -47,7 +47,7 @@ export async function listDrawings(
 
 export async function listDrawingMonths(database: Database): Promise<LocalMonth[]> {
   const rows = await database.queryRows<{ month: string }>(
-    `SELECT DISTINCT substr(local_date, 1, length('YYYY-MM')) AS month FROM drawings ORDER BY month DESC`,
+    `SELECT DISTINCT substr(local_date, 1, length('YYYY-MM')) AS month FROM drawings ORDER BY local_date DESC`,
   );
   return rows.map((row) => row.month);
 }

@@ -1,7 +1,9 @@
+import { isPlainObject, uniq } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { reportError } from '../services/reportError';
 import { BODY_AREAS, FEELING_IDS, NEEDS } from '../types/checkIn';
+import type { Fills } from '../types/drawing';
 import { PALETTE_SIZE } from '../types/palette';
 
 const hexColourSchema = v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/));
@@ -18,7 +20,12 @@ export const paletteSchema = v.object({
   isSuggested: v.boolean(),
 });
 
-export const fillsSchema = v.record(v.string(), v.optional(hexColourSchema));
+/** Checks each distinct colour once: a gallery page holds thousands of fills in a few colours. */
+export const fillsSchema = v.custom<Fills>(
+  (value) => isPlainObject(value) && v.is(v.array(v.optional(hexColourSchema)), uniq(Object.values(value))),
+  'fills must map region indices to #RRGGBB colours',
+);
+
 export const historySchema = v.array(
   v.object({
     region: v.pipe(v.number(), v.integer(), v.minValue(0)),

@@ -17,6 +17,9 @@ export interface PageSvg {
 /** Checks the first command and the character set only; a full parse would cost more than the rest of a read. */
 const PATH_DATA_PATTERN = /^[Mm][-+.,\d eEMmLlHhVvCcSsQqTtAaZz]+$/;
 
+/** Matches `d` as the last attribute of an element, which is where `serialisePageSvg` writes it. */
+const PATH_DATA_ATTRIBUTE_PATTERN = / d="([^"]*)"(?=\/>)/g;
+
 const ROOT_ATTRIBUTES: SvgAttributes = {
   xmlns: 'http://www.w3.org/2000/svg',
   viewBox: `0 0 ${PAGE_SIZE} ${PAGE_SIZE}`,
@@ -34,19 +37,22 @@ export function serialisePageSvg({ regions, detailPathD, solidPathD }: PageSvg):
   const paths = [...regions, { ...DETAIL_ATTRIBUTES, d: detailPathD }, { ...SOLID_ATTRIBUTES, d: solidPathD }];
   return [
     `<svg ${formatAttributes({ ...ROOT_ATTRIBUTES, 'data-region-count': String(regions.length) })}>`,
-    ...paths.map((attributes) => `<path ${formatAttributes(attributes)}/>`),
+    ...paths.map(({ d, ...attributes }) => `<path ${formatAttributes({ ...attributes, d })}/>`),
     '</svg>',
   ].join('\n');
 }
 
 /** Throws when `svgText` is malformed XML, lacks a path, or holds anything but path data in a `d` attribute. */
 export function parsePageSvg(svgText: string): PageSvg {
-  const { root } = parseXml(svgText);
+  const { markup, pathDataValues } = extractPathData(svgText);
+  const { root } = parseXml(markup);
   if (root?.name !== 'svg') {
     throw new SyntaxError(`The root element must be svg, received ${root?.name}`);
   }
 
-  const paths = root.children.filter((node) => node instanceof XmlElement).map((element) => element.attributes);
+  const paths = root.children
+    .filter((node) => node instanceof XmlElement)
+    .map((element, index): SvgAttributes => ({ ...element.attributes, d: pathDataValues[index] }));
   const regions = paths.filter((attributes) => !('id' in attributes));
   const declaredRegionCount = root.attributes['data-region-count'];
   if (declaredRegionCount !== String(regions.length)) {
@@ -59,6 +65,16 @@ export function parsePageSvg(svgText: string): PageSvg {
     detailPathD: getLayerPathData(paths, DETAIL_ATTRIBUTES.id),
     solidPathD: getLayerPathData(paths, SOLID_ATTRIBUTES.id),
   };
+}
+
+/** Path data is most of the file and contains no markup. Keeping it from the XML parser halves the time on Hermes. */
+function extractPathData(svgText: string): { markup: string; pathDataValues: string[] } {
+  const pathDataValues: string[] = [];
+  const markup = svgText.replace(PATH_DATA_ATTRIBUTE_PATTERN, (_attribute, pathData: string) => {
+    pathDataValues.push(pathData);
+    return '';
+  });
+  return { markup, pathDataValues };
 }
 
 function formatAttributes(attributes: SvgAttributes): string {

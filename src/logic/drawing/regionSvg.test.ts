@@ -35,11 +35,14 @@ describe('parseLineArt', () => {
     expect(parseLineArt(serialiseLineArt(buildGridLineArt()))).toMatchObject({ detailPathD: '', solidPathD: '' });
   });
 
-  it.each([`Fox's "tail"`, '"/><script>&amp;</script>', 'Moon 🌙', 'قمر'])('restores the region name %s', (name) => {
-    const namedLineArt = { ...lineArt, regions: [{ ...lineArt.regions[0], name }] };
+  it.each([`Fox's "tail"`, '"/><script>&amp;</script>', 'ends with d=', 'Moon 🌙', 'قمر'])(
+    'restores the region name %s',
+    (name) => {
+      const namedLineArt = { ...lineArt, regions: [{ ...lineArt.regions[0], name }] };
 
-    expect(parseLineArt(serialiseLineArt(namedLineArt)).regions[0].name).toBe(name);
-  });
+      expect(parseLineArt(serialiseLineArt(namedLineArt)).regions[0].name).toBe(name);
+    },
+  );
 
   it('rejects a file truncated at any length', () => {
     for (let length = 0; length < svgText.length; length++) {
