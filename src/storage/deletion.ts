@@ -7,55 +7,46 @@ import { deleteAllDrawingFiles, deleteDrawingFiles } from './drawingFiles';
 import { getFilePaths } from './drawingQueries';
 import { deleteDrawingRows } from './drawingWrites';
 import { recreateTables } from './migrations';
+import { runDeletionTransaction } from './reservedSpace';
 import type { StorageBackend } from './StorageBackend';
 import { runTransaction } from './transaction';
 
-interface DeletionSteps {
-  deleteRows: () => Promise<void>;
-  deleteFiles: () => Promise<void>;
-}
-
-export async function deleteDrawing({ database, files }: StorageBackend, drawingId: string): Promise<void> {
+/** Succeeds once the rows are gone: the next launch removes any file that remains. */
+export async function deleteDrawing(backend: StorageBackend, drawingId: string): Promise<void> {
+  const { database, files } = backend;
   const filePaths = await getFilePaths(database, drawingId);
-  if (filePaths) {
-    await runDeletion(database, {
-      deleteRows: () => deleteDrawingRows(database, drawingId),
-      deleteFiles: () => deleteDrawingFiles(files, filePaths),
-    });
-    await eraseDeletedNotes(database);
+  if (!filePaths) {
+    return;
   }
-}
-
-export async function deletePendingCheckIn(database: Database, checkInId: string): Promise<void> {
-  await runTransaction(database, () => deletePendingCheckInRow(database, checkInId));
+  await runDeletionTransaction(backend, () => deleteDrawingRows(database, drawingId));
+  await deleteDrawingFiles(files, filePaths).catch(reportError);
   await eraseDeletedNotes(database);
 }
 
-export async function deleteAllData({ database, files }: StorageBackend): Promise<void> {
-  await runDeletion(database, {
-    deleteRows: () => recreateTables(database),
-    deleteFiles: () => deleteAllDrawingFiles(files),
-  });
-  // secure_delete has already zeroed the freed pages; this only returns their space to the device.
-  await database.runScript('VACUUM').catch(reportError);
+export async function deletePendingCheckIn(backend: StorageBackend, checkInId: string): Promise<void> {
+  await runDeletionTransaction(backend, () => deletePendingCheckInRow(backend.database, checkInId));
+  await eraseDeletedNotes(backend.database);
 }
 
-/** The deletion is complete once the rows are gone: the next launch removes any file that remains. */
-async function runDeletion(database: Database, { deleteRows, deleteFiles }: DeletionSteps): Promise<void> {
+export async function deleteAllData(backend: StorageBackend): Promise<void> {
+  const { database, files } = backend;
+  const deleteAllRows = () => runDeletionTransaction(backend, () => recreateTables(database));
   try {
-    await runTransaction(database, deleteRows);
-    await deleteFiles().catch(reportError);
+    await deleteAllRows();
+    await deleteAllDrawingFiles(files).catch(reportError);
   } catch (error) {
     if (!(error instanceof DiskFullError)) {
       throw error;
     }
-    // Even a deletion needs space for SQLite's rollback journal. Reversing the order frees some.
-    await deleteFiles();
-    await runTransaction(database, deleteRows);
+    // This rollback journal is as large as the database. Only the drawings' own files can free that much space.
+    await deleteAllDrawingFiles(files);
+    await deleteAllRows();
   }
+  // secure_delete has already zeroed the freed pages; this only returns their space to the device.
+  await database.runScript('VACUUM').catch(reportError);
 }
 
-/** A separate transaction, because it needs free space and a deletion must succeed without any. */
+/** A separate transaction, because it can need more space than is reserved and must not block a deletion. */
 function eraseDeletedNotes(database: Database): Promise<void> {
   return runTransaction(database, () => rewriteCheckInTable(database)).catch(reportError);
 }

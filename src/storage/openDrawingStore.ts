@@ -11,6 +11,7 @@ import type { DrawingStore } from './DrawingStore';
 import { saveProgress } from './drawingWrites';
 import { migrateDatabase } from './migrations';
 import { deletePalette, listPalettes, savePalette } from './paletteQueries';
+import { reserveSpace, runDeletionTransaction } from './reservedSpace';
 import { createSerialQueue } from './serialQueue';
 import { getSettings, updateSettings } from './settingsQueries';
 import type { StorageBackend } from './StorageBackend';
@@ -40,6 +41,7 @@ export async function openDrawingStore({ openDatabase, files }: DrawingStoreOpti
 
   const backend = { database, files };
   await deleteOrphanFiles(backend).catch(reportError);
+  await reserveSpace(files).catch(reportError);
   return createDrawingStore(backend);
 }
 
@@ -52,7 +54,7 @@ function createDrawingStore(backend: StorageBackend): DrawingStore {
   return {
     saveCheckIn: (checkIn) => enqueueTransaction(() => saveCheckIn(database, checkIn)),
     getPendingCheckIn: () => enqueueTask(() => getPendingCheckIn(database)),
-    deletePendingCheckIn: (checkInId) => enqueueTask(() => deletePendingCheckIn(database, checkInId)),
+    deletePendingCheckIn: (checkInId) => enqueueTask(() => deletePendingCheckIn(backend, checkInId)),
     listCheckIns: (startDate, endDate) => enqueueTask(() => listCheckIns(database, startDate, endDate)),
     listCheckInDates: () => enqueueTask(() => listCheckInDates(database)),
 
@@ -68,7 +70,8 @@ function createDrawingStore(backend: StorageBackend): DrawingStore {
 
     listPalettes: () => enqueueTask(() => listPalettes(database)),
     savePalette: (palette) => enqueueTransaction(() => savePalette(database, palette)),
-    deletePalette: (paletteId) => enqueueTransaction(() => deletePalette(database, paletteId)),
+    deletePalette: (paletteId) =>
+      enqueueTask(() => runDeletionTransaction(backend, () => deletePalette(database, paletteId))),
 
     getSettings: () => enqueueTask(() => getSettings(database)),
     updateSettings: (changes) => enqueueTransaction(() => updateSettings(database, changes)),

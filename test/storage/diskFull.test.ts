@@ -1,6 +1,6 @@
 import { reportError } from '../../src/services/reportError';
 import { DiskFullError } from '../../src/types/errors';
-import { buildDrawing } from '../builders';
+import { buildCheckIn, buildDrawing, buildPalette } from '../builders';
 
 import { openSqlJsStore, type SqlJsStore } from './openSqlJsStore';
 import { addDrawing, listDrawingIds } from './storeHelpers';
@@ -63,22 +63,64 @@ describe('a launch on a full disk', () => {
 });
 
 describe('a disk with no space for the rollback journal', () => {
-  beforeEach(async () => {
-    const { database, files } = store;
-    const runScript = (sql: string) =>
-      sql === 'COMMIT' && files.listAllFiles().length > 0
-        ? Promise.reject(new Error('database or disk is full'))
-        : database.runScript(sql);
-    store = await openSqlJsStore({ database: { ...database, runScript }, files });
-  });
+  const RESERVE_FILE = 'reserved-space.txt';
+  const DRAWING_FILE = 'drawings/drawing-1.svg';
 
-  it('deletes a drawing by freeing its files first', async () => {
+  function failCommitsWhileFileExists(path: string): void {
+    const originalDatabase = { ...store.database };
+    jest.spyOn(store.database, 'runScript').mockImplementation(async (sql) => {
+      if (sql === 'COMMIT' && store.files.readBytes(path)) {
+        throw new Error('database or disk is full');
+      }
+      await originalDatabase.runScript(sql);
+    });
+  }
+
+  it('deletes a drawing in the reserved space', async () => {
+    failCommitsWhileFileExists(RESERVE_FILE);
+
     await store.deleteDrawing(drawing.id);
 
     expect(await listDrawingIds(store)).toEqual([]);
   });
 
-  it('deletes all data by freeing the files first', async () => {
+  it('deletes a pending check-in in the reserved space', async () => {
+    await store.saveCheckIn(buildCheckIn());
+    failCommitsWhileFileExists(RESERVE_FILE);
+
+    await store.deletePendingCheckIn('check-in-1');
+
+    expect(await store.getPendingCheckIn()).toBeNull();
+  });
+
+  it('deletes a palette in the reserved space', async () => {
+    await store.savePalette(buildPalette());
+    failCommitsWhileFileExists(RESERVE_FILE);
+
+    await store.deletePalette('palette-1');
+
+    expect(await store.listPalettes()).toEqual([]);
+  });
+
+  it('reserves the space again for the next deletion', async () => {
+    failCommitsWhileFileExists(RESERVE_FILE);
+
+    await store.deleteDrawing(drawing.id);
+
+    expect(store.files.listAllFiles()).toEqual([RESERVE_FILE]);
+  });
+
+  it('keeps a drawing whole when the reserved space is not enough', async () => {
+    failCommitsWhileFileExists(DRAWING_FILE);
+
+    await expect(store.deleteDrawing(drawing.id)).rejects.toThrow(DiskFullError);
+
+    expect((await store.readLineArt(drawing.id)).regions).toHaveLength(25);
+  });
+
+  it('deletes all data by freeing the files first when the reserved space is not enough', async () => {
+    failCommitsWhileFileExists(DRAWING_FILE);
+
     await store.deleteAllData();
 
     expect(await listDrawingIds(store)).toEqual([]);

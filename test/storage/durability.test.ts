@@ -85,6 +85,6 @@ describe('without a restart', () => {
 
     await expect(addDrawing(store, buildDrawing({ source: 'photo' }))).rejects.toThrow();
 
-    expect(store.files.listAllFiles()).toEqual([]);
+    expect(await store.files.listFiles('drawings')).toEqual([]);
   });
 });

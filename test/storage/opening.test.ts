@@ -21,7 +21,7 @@ describe('orphan clean-up', () => {
   it('deletes only the files that no row refers to', async () => {
     await store.restart();
 
-    expect(store.files.listAllFiles()).toEqual(DRAWING_FILES);
+    expect(await store.files.listFiles('drawings')).toEqual(DRAWING_FILES);
   });
 
   it('ignores files outside the drawings directory', async () => {
@@ -37,7 +37,7 @@ describe('orphan clean-up', () => {
 
     await store.restart();
 
-    expect(store.files.listAllFiles()).toEqual([...DRAWING_FILES, ORPHAN_FILE]);
+    expect(await store.files.listFiles('drawings')).toEqual([...DRAWING_FILES, ORPHAN_FILE]);
   });
 
   it.each(['listFiles', 'deleteFile'] as const)('lets the store open when %s fails', async (methodName) => {
@@ -61,7 +61,7 @@ describe('a database from a newer release', () => {
   it('keeps files that this release would take for orphans', async () => {
     await expect(store.restart()).rejects.toThrow(NewerDatabaseError);
 
-    expect(store.files.listAllFiles()).toContain(ORPHAN_FILE);
+    expect(await store.files.listFiles('drawings')).toContain(ORPHAN_FILE);
   });
 });
 
@@ -92,6 +92,6 @@ describe('a corrupt database file', () => {
 
     await expect(openSqlJsStore({ database, files: store.files })).rejects.toThrow('file is not a database');
 
-    expect(store.files.listAllFiles()).toEqual([...DRAWING_FILES, ORPHAN_FILE]);
+    expect(await store.files.listFiles('drawings')).toEqual([...DRAWING_FILES, ORPHAN_FILE]);
   });
 });

@@ -1,6 +1,6 @@
 import type { SqlJsBackend } from './openSqlJsStore';
 
-/** Returns everything that is stored: the rows of each table by its name, and the text of each file by its path. */
+/** Returns the rows of each table by its name, and the text of each drawing file by its path. */
 export async function readSnapshot({ database, files }: SqlJsBackend): Promise<Record<string, unknown>> {
   const snapshot: Record<string, unknown> = {};
   for (const { name } of await database.queryRows<{ name: string }>(
@@ -8,7 +8,7 @@ export async function readSnapshot({ database, files }: SqlJsBackend): Promise<R
   )) {
     snapshot[name] = await database.queryRows(`SELECT * FROM ${name}`);
   }
-  for (const path of files.listAllFiles()) {
+  for (const path of await files.listFiles('drawings')) {
     snapshot[path] = await files.readText(path);
   }
   return snapshot;
