@@ -1,3 +1,6 @@
+// A zone with daylight saving and a negative offset exposes date faults that UTC hides.
+process.env.TZ = 'America/New_York';
+
 /** Name prefixes of packages that are published as ES modules or with untranspiled syntax. */
 const TRANSFORMED_PACKAGES = [
   '@expo',

@@ -6,13 +6,18 @@ export const lightColours = {
   gradientGlow: '#FFEFC9',
   surface: '#FFFFFF',
   surfaceTint: '#FFE1F1',
+  translucentSurface: '#FFFFFF80',
   border: '#F3CFE2',
   controlBorder: '#A07A92',
+  swatchBorder: '#2B22301F',
   text: '#2B2230',
   textMuted: '#6F5A6B',
   accent: '#C2187F',
   onAccent: '#FFFFFF',
+  onPastel: '#2B2230',
   accentShadow: '#8E0F5C',
+  activityLow: '#FDC9E6',
+  activityMedium: '#F583C3',
   danger: '#B3261E',
   backdrop: '#231F22A6',
   shadow: '#8E0F5C29',
@@ -27,13 +32,18 @@ export const darkColours: ThemeColours = {
   gradientGlow: '#43303A',
   surface: '#312B30',
   surfaceTint: '#45303F',
+  translucentSurface: '#FFFFFF12',
   border: '#4A4048',
   controlBorder: '#8A7885',
+  swatchBorder: '#FFFFFF33',
   text: '#FAF2F7',
   textMuted: '#C2B3BE',
   accent: '#FF9AD5',
   onAccent: '#2B2230',
+  onPastel: '#2B2230',
   accentShadow: '#C2609C',
+  activityLow: '#6B3A59',
+  activityMedium: '#A3427B',
   danger: '#FF9C94',
   backdrop: '#0E0B0DB8',
   shadow: '#00000066',
@@ -43,6 +53,8 @@ export const darkColours: ThemeColours = {
 export const pageColours = {
   canvasBackground: '#FFFDF9',
   outlineColour: '#2B2230',
+  number: '#6F5A6B',
+  numberHighlight: '#E7E0EA',
 };
 
 /** Stroke widths of a drawing in page units. `outline` equals 2 pt on a page 364 pt wide. */
@@ -61,9 +73,15 @@ export const feelingKindColours: Record<FeelingKind, string> = {
   mixed: '#F7B2D9',
 };
 
+export const badgeColours = { inProgress: '#FFD966', finished: '#9ED9C3', damaged: '#FF9E8A' };
+
+/** `matte` shows through the transparent parts of a photo. */
+export const photoColours = { matte: '#FFFFFF', guide: '#FFFFFF99' };
+
 /** Colours of the mascot and the body map, identical in both themes. */
 export const illustrationColours = {
   body: '#FF9AD5',
+  bodyTint: '#FDC9E6',
   limb: '#F27BC0',
   cheek: '#F26BB4',
   highlight: '#FFFFFF',
@@ -86,17 +104,34 @@ export const typography = {
   body: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
   chip: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.bold, fontSize: 13, lineHeight: 18 },
+  compact: { fontFamily: fontFamilies.extraBold, fontSize: 12, lineHeight: 16 },
+  numeral: { fontFamily: fontFamilies.extraBold, fontSize: 17, lineHeight: 23 },
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 };
+export type TextVariant = keyof typeof typography;
 
-export const radii = { iconButton: 14, card: 20, sheet: 28, pill: 999 };
+/** Limits on the system text scale. `compact` labels cells of a fixed grid, such as tabs and calendar days. */
+export const maxFontScales: Record<TextVariant, number> = {
+  title: 1.4,
+  heading: 1.7,
+  label: 2,
+  body: 2,
+  chip: 2,
+  caption: 2,
+  compact: 1.2,
+  numeral: 1.2,
+};
+
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 };
+
+export const radii = { cell: 10, iconButton: 14, page: 14, card: 20, sheet: 28, pill: 999 };
 
 export const sizes = {
   touchTarget: 44,
   buttonHeight: 52,
   buttonEdge: 4,
   borderWidth: 2,
+  thinBorderWidth: 1.5,
   maxContentWidth: 560,
 };
 

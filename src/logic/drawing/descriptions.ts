@@ -1,0 +1,23 @@
+import { NEED_LABELS } from '../../data/needs';
+import type { Drawing } from '../../types/drawing';
+import type { Region } from '../../types/lineArt';
+import type { HexColour } from '../../types/palette';
+import { getColourName } from '../colour/colourName';
+
+import { getSwatchNumber } from './numberedMode';
+
+export function getDrawingTitle({ source, checkIn }: Pick<Drawing, 'source' | 'checkIn'>): string {
+  if (source === 'photo') {
+    return 'From a photo';
+  }
+  return checkIn ? NEED_LABELS[checkIn.need] : 'Check-in';
+}
+
+export function describeFill(region: Region, fill: HexColour | null): string {
+  return `${region.name}, ${fill ? getColourName(fill) : 'not coloured'}`;
+}
+
+/** Returns, for example, "Moon, not coloured, number 3". */
+export function describeRegion(region: Region, fill: HexColour | null): string {
+  return `${describeFill(region, fill)}, number ${getSwatchNumber(region.suggestedColourIndex)}`;
+}
