@@ -1,0 +1,59 @@
+import { addDays, parseISO, subWeeks, type Day } from 'date-fns';
+
+import { toLocalDate } from '../logic/journal/dates';
+import { buildActivityDays, listWeekDates, PROFILE_WEEK_COUNT, type ActivityDay } from '../logic/statistics/activity';
+import { summariseFeelings, type KindFrequency } from '../logic/statistics/feelingSummary';
+import { getCurrentStreak, getLongestStreak } from '../logic/statistics/streaks';
+import type { DrawingStore } from '../storage/DrawingStore';
+import type { LocalDate } from '../types/checkIn';
+import type { DrawingSummary } from '../types/drawing';
+
+export interface HomeOverview {
+  hasDrawings: boolean;
+  unfinishedDrawing: DrawingSummary | null;
+  weekDays: ActivityDay[];
+}
+
+export interface ProfileOverview {
+  currentStreak: number;
+  longestStreak: number;
+  activityDays: ActivityDay[];
+  kindFrequencies: KindFrequency[];
+}
+
+async function readActivityDays(store: DrawingStore, localDates: LocalDate[]): Promise<ActivityDay[]> {
+  return buildActivityDays(localDates, await store.listCheckIns(localDates[0], localDates[localDates.length - 1]));
+}
+
+export async function readHomeOverview(
+  store: DrawingStore,
+  today: LocalDate,
+  weekStartsOn: Day,
+): Promise<HomeOverview> {
+  const [newestDrawings, unfinishedDrawing, weekDays] = await Promise.all([
+    store.listDrawings({ month: null, offset: 0, limit: 1 }),
+    store.getLastUnfinishedDrawing(),
+    readActivityDays(store, listWeekDates(today, 1, weekStartsOn)),
+  ]);
+  return { hasDrawings: newestDrawings.length > 0, unfinishedDrawing, weekDays };
+}
+
+export async function readProfileOverview(
+  store: DrawingStore,
+  today: LocalDate,
+  weekStartsOn: Day,
+): Promise<ProfileOverview> {
+  // The grid shows calendar weeks, of which the last is incomplete; the summary always covers 35 days.
+  const summaryStartDate = toLocalDate(addDays(subWeeks(parseISO(today), PROFILE_WEEK_COUNT), 1));
+  const [checkInDates, activityDays, recentCheckIns] = await Promise.all([
+    store.listCheckInDates(),
+    readActivityDays(store, listWeekDates(today, PROFILE_WEEK_COUNT, weekStartsOn)),
+    store.listCheckIns(summaryStartDate, today),
+  ]);
+  return {
+    currentStreak: getCurrentStreak(checkInDates, today),
+    longestStreak: getLongestStreak(checkInDates),
+    activityDays,
+    kindFrequencies: summariseFeelings(recentCheckIns),
+  };
+}
