@@ -1,0 +1,1 @@
+export { ColouringScreen as default } from '../../screens/ColouringScreen';
