@@ -71,6 +71,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['index.tsx', 'src/**'],
     ignores: TEST_FILES,

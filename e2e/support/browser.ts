@@ -1,0 +1,14 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function getLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}; install Chromium or set CHROMIUM_PATH`);
+  }
+  // Skia needs WebGL, which SwiftShader provides on a machine without a GPU.
+  return { executablePath, args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'] };
+}

@@ -1,0 +1,15 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import sirv from 'sirv';
+
+const PREVIEW_DIRECTORY = `${__dirname}/../../dist/preview`;
+
+/** Serves the output of `npm run build:preview` on a free loopback port. */
+export async function startPreviewServer(): Promise<{ url: string; stopServer: () => void }> {
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, stopServer: () => server.close() };
+}
