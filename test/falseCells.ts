@@ -22,35 +22,31 @@ function rasteriseInk({ regions, detailPathD, solidPathD }: LineArt): Promise<Ui
 
 /** Inks the patch of paper around `startIndex` and returns its area. */
 function floodPaper(alphas: Uint8Array, startIndex: number): number {
+  const rowLength = PAGE_SIZE;
+  const pendingIndices = [startIndex];
   let area = 0;
-  const pendingIndices: number[] = [];
-  const visitPixel = (index: number) => {
-    if (alphas[index] < MIN_INK_ALPHA) {
-      alphas[index] = MIN_INK_ALPHA;
-      pendingIndices.push(index);
-      area++;
-    }
-  };
-  visitPixel(startIndex);
-  // The edge of the page is inked, so no step leaves the image or wraps to another row.
+  // The edge of the page is inked, so no run leaves the image or wraps to another row.
   for (let index = pendingIndices.pop(); index !== undefined; index = pendingIndices.pop()) {
-    visitPixel(index - PAGE_SIZE);
-    visitPixel(index + PAGE_SIZE);
-    visitPixel(index - 1);
-    visitPixel(index + 1);
+    while (alphas[index] < MIN_INK_ALPHA && alphas[index - 1] < MIN_INK_ALPHA) {
+      index--;
+    }
+    for (const runStart = index; alphas[index] < MIN_INK_ALPHA; index++) {
+      alphas[index] = MIN_INK_ALPHA;
+      area++;
+      for (let neighbour = index - rowLength; neighbour <= index + rowLength; neighbour += 2 * rowLength) {
+        if (alphas[neighbour] < MIN_INK_ALPHA && (index === runStart || alphas[neighbour - 1] >= MIN_INK_ALPHA)) {
+          pendingIndices.push(neighbour);
+        }
+      }
+    }
   }
   return area;
 }
 
-/**
- * Draws the page and flood-fills its paper, independently of the geometry that made it. Describes each closed cell
- * that does not hold the label point of exactly one region.
- */
-export async function findFalseCells(lineArt: LineArt): Promise<string[]> {
-  const alphas = await rasteriseInk(lineArt);
+function describeFalseCells(alphas: Uint8Array, regions: Region[]): string[] {
   const isLabelInked = ({ labelPoint }: Region) =>
     alphas[Math.floor(labelPoint.y) * PAGE_SIZE + Math.floor(labelPoint.x)] >= MIN_INK_ALPHA;
-  const unseenRegions = [...lineArt.regions];
+  const unseenRegions = [...regions];
   const descriptions = remove(unseenRegions, isLabelInked).map(({ name }) => `labelPoint of ${name} is under ink`);
 
   for (let index = 0; index < alphas.length; index++) {
@@ -65,4 +61,12 @@ export async function findFalseCells(lineArt: LineArt): Promise<string[]> {
     }
   }
   return descriptions;
+}
+
+/**
+ * Draws the page and flood-fills its paper, independently of the geometry that made it. Describes each closed cell
+ * that does not hold the label point of exactly one region.
+ */
+export async function findFalseCells(lineArt: LineArt): Promise<string[]> {
+  return describeFalseCells(await rasteriseInk(lineArt), lineArt.regions);
 }

@@ -8,10 +8,7 @@ import { findLineArtViolations } from './lineArtInvariants';
 export async function findSceneViolations(lineArt: LineArt): Promise<string[]> {
   const crowdedLabels = lineArt.regions
     .filter(({ inscribedRadius }) => inscribedRadius < MIN_INSCRIBED_RADIUS)
-    .map(
-      ({ index, name, inscribedRadius }) =>
-        `region ${index} (${name}): solid marks leave an inscribedRadius of ${inscribedRadius}`,
-    );
+    .map(({ index, name, inscribedRadius }) => `region ${index} (${name}): inscribedRadius is only ${inscribedRadius}`);
   return [
     ...findLineArtViolations(lineArt, {
       minRegionCount: MIN_SCENE_REGION_COUNT,

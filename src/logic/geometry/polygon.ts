@@ -20,11 +20,13 @@ export interface Bounds {
 
 /** Returns a positive area for a ring that runs clockwise on screen, where y points down. */
 export function getSignedArea(ring: Ring): number {
+  // Measuring from the first vertex keeps the area of a tiny ring far from the origin precise.
+  const origin = ring[0];
   let doubledArea = 0;
-  let previous = ring[ring.length - 1];
-  for (const point of ring) {
-    doubledArea += previous.x * point.y - point.x * previous.y;
-    previous = point;
+  for (let index = 2; index < ring.length; index++) {
+    const start = ring[index - 1];
+    const end = ring[index];
+    doubledArea += (start.x - origin.x) * (end.y - origin.y) - (end.x - origin.x) * (start.y - origin.y);
   }
   return doubledArea / 2;
 }
@@ -128,4 +130,21 @@ export function getCombinedBounds(items: { bounds: Bounds }[]): Bounds {
     combined.bottom = Math.max(combined.bottom, bounds.bottom);
   });
   return combined;
+}
+
+/** Tests the bounding box of each segment, so a diagonal near miss counts. */
+export function isPolylineNearBounds(polyline: Polyline, { left, top, right, bottom }: Bounds): boolean {
+  for (let index = 1; index < polyline.length; index++) {
+    const start = polyline[index - 1];
+    const end = polyline[index];
+    if (
+      (start.x >= left || end.x >= left) &&
+      (start.x <= right || end.x <= right) &&
+      (start.y >= top || end.y >= top) &&
+      (start.y <= bottom || end.y <= bottom)
+    ) {
+      return true;
+    }
+  }
+  return false;
 }

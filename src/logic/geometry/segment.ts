@@ -1,7 +1,5 @@
 import type { Point } from '../../types/geometry';
 
-import type { Bounds } from './polygon';
-
 export interface Segment {
   start: Point;
   end: Point;
@@ -20,14 +18,4 @@ export function findCrossingFraction(segment: Segment, other: Segment): number |
     return null;
   }
   return startSide / (startSide - endSide);
-}
-
-/** Tests the bounding box of the segment from `start` to `end`, so a diagonal near miss counts. */
-export function isSegmentNearBounds(start: Point, end: Point, bounds: Bounds): boolean {
-  return (
-    (start.x >= bounds.left || end.x >= bounds.left) &&
-    (start.x <= bounds.right || end.x <= bounds.right) &&
-    (start.y >= bounds.top || end.y >= bounds.top) &&
-    (start.y <= bounds.bottom || end.y <= bounds.bottom)
-  );
 }

@@ -1,7 +1,7 @@
 import type { CurveStyle } from '../../data/kindStyles';
 import type { BodyArea, FeelingKind } from '../../types/checkIn';
 import type { Point } from '../../types/geometry';
-import { interpolateNumber } from '../geometry/point';
+import { getDistance, interpolateNumber } from '../geometry/point';
 import type { Bounds } from '../geometry/polygon';
 import type { Random } from '../random';
 
@@ -30,7 +30,7 @@ export interface SceneContext {
 
 /** What body-area ornaments are made of. Every motif must keep its regions at a scale of 0.8. */
 export interface MotifSet {
-  /** Centred on the origin, about 50 in radius, with 1 to 3 regions. They hang from strings and drift. */
+  /** Centred on the origin, about 50 in radius, with 1 to 3 regions. A string ends at 0, -40. */
   charms: SceneElement[];
   /** Pointing up from the origin, about 125 long and 58 wide, with 1 region. */
   leaves: SceneElement[];
@@ -60,4 +60,9 @@ export interface Composition {
 /** Returns a whole number from `sparseCount` at density 0 to `denseCount` at density 1. */
 export function getCountForDensity(density: number, sparseCount: number, denseCount: number): number {
   return Math.round(interpolateNumber(sparseCount, denseCount, density));
+}
+
+/** Returns how far `point` lies outside the circle that is reserved for the subject; negative inside it. */
+export function getDistanceFromSubject(point: Point, focus: Focus): number {
+  return getDistance(point, focus) - SUBJECT_RADIUS * focus.scale;
 }

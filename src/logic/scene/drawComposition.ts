@@ -42,7 +42,7 @@ function getPenalty(build: LineArtBuild): number {
   return build.subjectBlending + (getDensityCorrection(build) === 0 ? 0 : 1);
 }
 
-/** Draws `composition`, reframing it if its region count is out of range or its subject blends into the background. */
+/** Draws `composition`, again if its region count is out of range or its subject blends into the background. */
 export function drawComposition(
   composition: Composition,
   answers: Pick<CheckIn, 'feelings' | 'bodyAreas'>,

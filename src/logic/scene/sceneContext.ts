@@ -8,6 +8,7 @@ import { createRandom, type Random } from '../random';
 import { SUBJECT_RADIUS, type Focus, type SceneContext } from './composition';
 import { PAGE_BOUNDS } from './engine/page';
 import { BORDER_OPENING } from './ornaments/border';
+import { SLIM_HALO_REACH } from './ornaments/halo';
 
 /** Where the first body area puts the subject. */
 const AREA_FOCUSES: Record<BodyArea, Focus> = {
@@ -21,7 +22,7 @@ const AREA_FOCUSES: Record<BodyArea, Focus> = {
 };
 
 const MIN_FOCUS_SCALE = 0.9;
-const CANOPY_DEPTH = 150;
+const CANOPY_DEPTH = 165;
 const BED_HEIGHT = 200;
 /** The weight of the first, second and third kind in a blend. */
 const KIND_WEIGHTS = [3, 1.5, 1];
@@ -48,31 +49,32 @@ function getFocus({ bodyAreas, frame }: Pick<SceneContext, 'bodyAreas' | 'frame'
   const radius = SUBJECT_RADIUS * scale;
   const minY = frame.top + (bodyAreas.includes('head') ? CANOPY_DEPTH : 0) + radius;
   const maxY = frame.bottom - (bodyAreas.includes('stomach') ? BED_HEIGHT : 0) - radius;
+  const haloRoom = bodyAreas.includes('chest') ? Math.min(SLIM_HALO_REACH, (maxY - minY) / 2) : 0;
   // Ornaments on both sides leave the subject little room to move sideways.
   const maxShift = bodyAreas.includes('hands') || bodyAreas.includes('throat') ? 8 : 55;
   return {
     x: preferred.x + random.getNumber(-maxShift, maxShift),
-    y: clamp(preferred.y + random.getNumber(-14, 14), minY, maxY),
+    y: clamp(preferred.y + random.getNumber(-14, 14), minY + haloRoom, maxY - haloRoom),
     scale,
   };
 }
 
-/** Another `framingIndex` shifts the subject a little and changes nothing else. */
+/** Each `attemptIndex` gives another framing and other random choices for the same answers. */
 export function createSceneContext(
   { feelings, bodyAreas }: Pick<CheckIn, 'feelings' | 'bodyAreas'>,
   seed: number,
-  framingIndex = 0,
+  attemptIndex = 0,
 ): SceneContext {
   const feelingKinds = uniq(feelings.map((id) => getFeeling(id).kind));
   const { density, ...curveStyle } = blendKindStyles(feelingKinds);
   const frame = bodyAreas.includes('whole_body') ? BORDER_OPENING : PAGE_BOUNDS;
   return {
-    random: createRandom(seed, 'layout'),
+    random: createRandom(seed, `layout ${attemptIndex}`),
     density: density * DENSITY_FACTOR_PER_EXTRA_AREA ** (bodyAreas.length - 1),
     curveStyle,
     feelingKinds,
     bodyAreas,
-    focus: getFocus({ bodyAreas, frame }, createRandom(seed, `framing ${framingIndex}`)),
+    focus: getFocus({ bodyAreas, frame }, createRandom(seed, `framing ${attemptIndex}`)),
     frame,
   };
 }

@@ -12,15 +12,15 @@ export const songbird: SceneElement = {
       name: 'body',
       paletteSlot: 'sky',
       pathData:
-        'M66 -106C60 -138 12 -140 2 -106C-6 -84 -40 -70 -112 -62L-104 -42L-54 -44C-28 -14 66 -6 68 -76Q68 -92 66 -106Z',
+        'M66 -106C60 -138 12 -140 2 -106C-6 -88 -50 -82 -122 -92L-116 -50L-58 -40C-28 -12 66 -6 68 -76Q68 -92 66 -106Z',
       solidPathData: createCircle({ x: 45, y: -110, radius: 4.5 }),
-      parts: [{ name: 'breast', paletteSlot: 'coral', pathData: 'M80 -94C44 -96 22 -80 10 -60L-30 -10H80Z' }],
+      parts: [{ name: 'breast', paletteSlot: 'coral', pathData: 'M80 -94C44 -96 22 -80 10 -60L-70 -10H80Z' }],
     },
     {
       name: 'wing',
       paletteSlot: 'deep',
-      pathData: 'M18 -88C40 -62 8 -30 -66 -50C-42 -68 -8 -108 18 -88Z',
-      detailPathData: 'M-40 -56Q-26 -56 -16 -60',
+      pathData: 'M18 -88C40 -62 12 -34 -50 -52C-34 -68 -8 -108 18 -88Z',
+      detailPathData: 'M-50 -52Q-34 -55 -22 -60',
     },
   ],
 };

@@ -1,5 +1,5 @@
 import { addMirrorImage, createSymmetricShape, repeatPath } from '../kit/paths';
-import { createDots, createPetalDividers, getRadialPlacements } from '../kit/patterns';
+import { createDividers, createDots, createPetalDividers, getRadialPlacements } from '../kit/patterns';
 import { createCircle, createRosette, createSpiral } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
@@ -11,10 +11,9 @@ export const wildRose: SceneElement = {
     {
       name: 'petal',
       paletteSlot: 'rose',
-      pathData: createRosette({ count: 5, innerRadius: 50, outerRadius: 75 }),
+      pathData: createRosette({ count: 5, innerRadius: 50, outerRadius: 77 }),
       parts: [
-        { minDensity: 0.5, linePathData: createPetalDividers({ count: 5, radius: 54 }) },
-        { maxDensity: 0.5, detailPathData: createPetalDividers({ count: 5, radius: 50 }) },
+        createDividers(createPetalDividers({ count: 5, radius: 50 }), 0.5),
         { detailPathData: repeatPath('M0 0V-15', getRadialPlacements({ count: 5, radius: 20 })) },
       ],
     },
@@ -61,14 +60,14 @@ export const camellia: SceneElement = {
     {
       name: 'outer petals',
       paletteSlot: 'coral',
-      pathData: createRosette({ count: 6, innerRadius: 60, outerRadius: 77 }),
-      parts: [{ minDensity: 0.75, linePathData: createPetalDividers({ count: 6, radius: 64 }) }],
+      pathData: createRosette({ count: 6, innerRadius: 60, outerRadius: 80 }),
+      parts: [createDividers(createPetalDividers({ count: 6, radius: 60 }), 0.5)],
     },
     placeElement(
       {
         name: 'heart',
         paletteSlot: 'rose',
-        pathData: createRosette({ count: 6, innerRadius: 33, outerRadius: 43 }),
+        pathData: createRosette({ count: 6, innerRadius: 35, outerRadius: 43 }),
         solidPathData: createDots(getRadialPlacements({ count: 6, radius: 23 }), 4),
       },
       { rotation: 30 },

@@ -1,23 +1,50 @@
-import { PAGE_SIZE } from '../../../types/lineArt';
-import { spreadEvenly } from '../kit/alongPath';
-import type { PathSource, SceneElement } from '../sceneElement';
+import { range } from 'es-toolkit';
 
-/** Returns lines that fan out down a hillside from the level `top`, dividing it into `fieldCount` fields. */
-export function createFieldLines({
-  top,
-  fieldCount,
-  vanishingX,
-}: {
-  top: number;
-  fieldCount: number;
-  vanishingX: number;
-}): PathSource {
-  return spreadEvenly(fieldCount + 1, 0, PAGE_SIZE)
-    .slice(1, -1)
-    .map((x) => {
-      const sweep = (x - vanishingX) * 0.5;
-      return `M${x - sweep * 0.5} ${top - 80}q${sweep} 110 ${sweep * 1.3} 400`;
-    });
+import type { Random } from '../../random';
+import { createDashes, createScallops, getPointsAlong } from '../kit/alongPath';
+import { closeBelow } from '../kit/contours';
+import { placePath, repeatPath } from '../kit/paths';
+import { createDots } from '../kit/patterns';
+import type { PathSource, SceneElement, ScenePart } from '../sceneElement';
+
+/** Each draws a row of crops along the middle of a terrace. */
+const CROP_PATTERNS: ((row: PathSource) => ScenePart)[] = [
+  (row) => ({ detailPathData: createDashes(row, { dashLength: 20, gapLength: 18 }) }),
+  (row) => ({ solidPathData: createDots(getPointsAlong(row, { spacing: 36 })) }),
+  (row) => ({ detailPathData: createScallops(row, { width: 40, height: 10 }) }),
+  (row) => ({ detailPathData: repeatPath('M-8 -8L0 4L8 -8', getPointsAlong(row, { spacing: 38 })) }),
+];
+
+interface TerraceOptions {
+  random: Random;
+  terraceCount: number;
+  terraceHeight: number;
+  /** Divides each band without crops into fields of about this width. */
+  fieldWidth?: number;
+}
+
+/** Returns a hill below `ridge`, in `terraceCount` bands that follow it. Every other band has a row of crops. */
+export function createTerracedHill(
+  ridge: PathSource,
+  { random, terraceCount, terraceHeight, fieldWidth }: TerraceOptions,
+): SceneElement {
+  const getRow = (depth: number) => placePath(ridge, { y: depth * terraceHeight });
+  const hedges = range(1, terraceCount, 2).map((depth) =>
+    fieldWidth
+      ? repeatPath(
+          `M0 0V${terraceHeight}`,
+          getPointsAlong(getRow(depth), { spacing: fieldWidth }).map(({ x, y }) => ({ x, y })),
+        )
+      : [],
+  );
+  const patterns = random.shuffleItems(CROP_PATTERNS);
+  return {
+    accessibilityLabel: 'Hill',
+    paletteSlot: 'leaf',
+    pathData: closeBelow(ridge),
+    linePathData: [range(1, terraceCount).map(getRow), hedges],
+    parts: range(0, terraceCount, 2).map((depth, index) => patterns[index % patterns.length](getRow(depth + 0.5))),
+  };
 }
 
 /** Stands on the origin. 560 wide and 290 tall, with 2 regions, or 3 from density 0.5. Hide its foot behind a hill. */

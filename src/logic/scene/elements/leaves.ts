@@ -1,4 +1,5 @@
 import { addMirrorImage, createSymmetricShape } from '../kit/paths';
+import { createDividers } from '../kit/patterns';
 import type { SceneElement } from '../sceneElement';
 
 // Every leaf points up from its base at the origin and is about 125 long, unless its comment says otherwise.
@@ -76,8 +77,7 @@ export const broadLeaf: SceneElement = {
   paletteSlot: 'pine',
   pathData: createSymmetricShape('M0 0C-44 -24 -66 -72 -60 -122C-54 -176 -16 -204 0 -240'),
   parts: [
-    { minDensity: 0.5, linePathData: 'M0 4V-244' },
-    { maxDensity: 0.5, detailPathData: 'M0 0V-200' },
+    createDividers('M0 0V-240', 0.5),
     { detailPathData: addMirrorImage('M0 -36Q-28 -52 -42 -82M0 -82Q-26 -98 -40 -130M0 -132Q-16 -144 -25 -168') },
   ],
 };

@@ -1,6 +1,7 @@
+import type { Subpath } from '../../geometry/pathData';
 import type { Random } from '../../random';
 import { repeatPath } from '../kit/paths';
-import { createDots, createPetalDividers, getRadialPlacements } from '../kit/patterns';
+import { createDividers, createDots, createPetalDividers, getRadialPlacements } from '../kit/patterns';
 import { createCircle, createRosette } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
@@ -10,6 +11,11 @@ import { bayLeaf } from './leaves';
 /** The circle that is cut out of the disc. The patterns radiate from it. */
 const HOLLOW = { x: 100, y: 0, radius: 186 };
 const CRESCENT_OUTLINE = 'M165 -174A240 240 0 1 0 165 174A186 186 0 1 1 165 -174Z';
+
+/** Leaves out the lines in the horns, where they would cut off slivers. */
+function keepWideSection(lines: Subpath[]): Subpath[] {
+  return lines.filter(({ curves }) => curves[0][0].x < 0 && curves[0][0].y < 160);
+}
 
 const rim: ScenePart = {
   name: 'rim',
@@ -23,10 +29,7 @@ const lacePattern: ScenePart[] = [
     name: 'lace',
     paletteSlot: 'rose',
     pathData: createRosette({ x: 70, count: 22, innerRadius: 226, outerRadius: 256 }),
-    parts: [
-      { minDensity: 0.35, linePathData: createPetalDividers({ x: 70, count: 22, radius: 228 }) },
-      { maxDensity: 0.35, detailPathData: createPetalDividers({ x: 70, count: 22, radius: 226 }) },
-    ],
+    parts: [createDividers(keepWideSection(createPetalDividers({ x: 70, count: 22, radius: 226 })), 0.35)],
   },
   rim,
 ];
@@ -41,10 +44,7 @@ const lotusPattern: ScenePart[] = [
       'M0 0V-44M-14 2Q-16 -12 -22 -24M14 2Q16 -12 22 -24',
       getRadialPlacements({ x: 60, count: 14, radius: 176 }),
     ),
-    parts: [
-      { minDensity: 0.2, linePathData: createPetalDividers({ x: 60, count: 14, radius: 198 }) },
-      { maxDensity: 0.2, detailPathData: createPetalDividers({ x: 60, count: 14, radius: 196 }) },
-    ],
+    parts: [createDividers(keepWideSection(createPetalDividers({ x: 60, count: 14, radius: 196 })), 0.2)],
   },
 ];
 

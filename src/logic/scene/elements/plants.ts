@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import type { Subpath } from '../../geometry/pathData';
 import { interpolateNumber } from '../../geometry/point';
 import { createRibbon, measurePath, spreadEvenly } from '../kit/alongPath';
-import { createSmoothPath, joinIntoShape, reversePath } from '../kit/paths';
+import { createLine, createSmoothPath, joinIntoShape, reversePath } from '../kit/paths';
 import { createDots } from '../kit/patterns';
 import { createCircle, createRectangle } from '../kit/shapes';
 import { placeElement, type PathSource, type SceneElement, type ScenePart } from '../sceneElement';
@@ -20,11 +20,12 @@ interface SprigOptions {
   leafScale?: number;
   /** Sets the leaves in opposite pairs instead of alternately. */
   isPaired?: boolean;
-  /** The fraction of the stem below the lowest leaf. */
+  /** The least fraction of the stem below the lowest leaf. */
   bareFraction?: number;
 }
 
 const LEAF_SPREAD_ANGLE = 54;
+const MAX_STEM_LENGTH_PER_LEAF = 58;
 const TIP_LEAF_SCALE = 5 / 6;
 
 export function createSprig(options: SprigOptions): SceneElement {
@@ -33,7 +34,13 @@ export function createSprig(options: SprigOptions): SceneElement {
   const { length, getPoint } = measurePath(stem);
   // A flower needs more bare stem below it than a leaf does.
   const lastFraction = 1 - (options.tip ? 125 : 36) / length;
-  const fractions = spreadEvenly(isPaired ? Math.ceil(leafCount / 2) : leafCount, bareFraction, lastFraction);
+  const nodeCount = isPaired ? Math.ceil(leafCount / 2) : leafCount;
+  const maxLeafyLength = (nodeCount - 1) * (isPaired ? 2 : 1) * MAX_STEM_LENGTH_PER_LEAF * leafScale;
+  const fractions = spreadEvenly(
+    nodeCount,
+    Math.max(bareFraction, lastFraction - maxLeafyLength / length),
+    lastFraction,
+  );
 
   const leaves = range(leafCount).map((index) => {
     const fraction = fractions[isPaired ? Math.floor(index / 2) : index];
@@ -53,34 +60,48 @@ export function createSprig(options: SprigOptions): SceneElement {
 /** Returns a fern frond of one region around `spine`, which runs from the root to the tip. */
 export function createFern({ spine, width = 150 }: { spine: PathSource; width?: number }): SceneElement {
   const { length, getPoint } = measurePath(spine);
-  const lobeCount = Math.round(length / 46);
-  const step = 0.8 / lobeCount;
-  const getReach = (fraction: number) => (width / 2) * Math.sin(Math.PI * (0.3 + 0.66 * fraction));
+  const notchFractions = spreadEvenly(Math.round(length / 40), 0.16, 0.9);
+  const step = notchFractions[1] - notchFractions[0];
+  // `along` is in lobes from `fraction`, and `across` is 1 at the tip of a lobe on the right.
+  const getFrondPoint = (fraction: number, along: number, across: number) =>
+    getPoint(fraction + along * step, across * (width / 2) * Math.sin(Math.PI * (0.24 + 0.74 * fraction)));
+
   const createSide = (side: number): Subpath => {
-    const getNotch = (fraction: number) =>
-      getPoint(fraction, fraction > 0.1 ? side * (7 + 0.1 * getReach(fraction)) : 0);
-    const curves = range(lobeCount).flatMap((index) => {
-      const start = 0.1 + index * step;
-      const getLobePoint = (along: number, across: number) =>
-        getPoint(start + along * step, side * across * getReach(start));
-      const tip = getLobePoint(1.55, 1);
+    const notches = notchFractions.map((fraction, index) =>
+      index === 0 ? getPoint(0.1) : getFrondPoint(fraction, 0, side * 0.58),
+    );
+    const lobes = notchFractions.slice(0, -1).flatMap((fraction, index) => {
+      const tip = getFrondPoint(fraction, 1.3, side);
       return [
-        [getNotch(start), getLobePoint(0.05, 0.55), getLobePoint(0.6, 0.92), tip],
-        [tip, getLobePoint(1.5, 0.65), getLobePoint(1.25, 0.35), getNotch(start + step)],
+        [notches[index], getFrondPoint(fraction, 0.4, side * 0.96), tip],
+        [tip, getFrondPoint(fraction, 1.3, side * 0.76), notches[index + 1]],
       ];
     });
-    return { curves: [...curves, [getNotch(0.9), getPoint(0.95, side * 15), getPoint(1)]], isClosed: false };
+    return {
+      curves: [...lobes, [notches[notches.length - 1], getPoint(0.95, side * 14), getPoint(1)]],
+      isClosed: false,
+    };
   };
   const midrib = createSmoothPath(spreadEvenly(8, 0.1, 0.84).map((fraction) => getPoint(fraction)));
+  const lobeLines = notchFractions
+    .slice(1, -1)
+    .flatMap((fraction) =>
+      [-1, 1].map((side) => createLine(getFrondPoint(fraction, 0, side * 0.58), getFrondPoint(fraction, -0.6, 0))),
+    );
   return {
     accessibilityLabel: 'Fern',
     paletteSlot: 'pine',
     linePathData: createSmoothPath([0, 0.06, 0.12].map((fraction) => getPoint(fraction))),
-    parts: [{ pathData: joinIntoShape(createSide(-1), reversePath(createSide(1))), detailPathData: midrib }],
+    parts: [
+      { pathData: joinIntoShape(createSide(-1), reversePath(createSide(1))), detailPathData: [midrib, lobeLines] },
+    ],
   };
 }
 
 // The plants below stand on the origin.
+
+/** 360 tall, arching to the right. */
+export const fern = createFern({ spine: 'M0 0C0 -120 30 -260 110 -360' });
 
 /** 36 tall, with no region. */
 export const grassTuft: SceneElement = {

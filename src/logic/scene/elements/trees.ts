@@ -1,11 +1,12 @@
 import { createScallops } from '../kit/alongPath';
-import { addMirrorImage, createSymmetricShape, repeatPath } from '../kit/paths';
+import { addMirrorImage, createSymmetricShape } from '../kit/paths';
+import { createDividers, createDots, getRadialPlacements } from '../kit/patterns';
 import { createEllipse } from '../kit/shapes';
 import type { SceneElement } from '../sceneElement';
 
 // Trees for the middle distance. Each stands on the origin, is about 230 tall and keeps its regions down to scale 0.6.
 
-const FIR_TIER_LINES = 'M-24 -158Q0 -146 24 -158M-38 -98Q0 -82 38 -98';
+const FIR_TIER_LINES = 'M-23 -158Q0 -154 23 -158M-37 -98Q0 -90 37 -98';
 
 export const fir: SceneElement = {
   accessibilityLabel: 'Fir',
@@ -16,11 +17,7 @@ export const fir: SceneElement = {
       pathData: createSymmetricShape(
         'M0 -240C-8 -208 -22 -184 -44 -164Q-34 -158 -23 -158C-32 -136 -46 -118 -64 -104Q-50 -96 -37 -98C-46 -74 -62 -54 -82 -40C-56 -26 -26 -24 0 -24',
       ),
-      parts: [
-        { minDensity: 0.5, linePathData: FIR_TIER_LINES },
-        { maxDensity: 0.5, detailPathData: FIR_TIER_LINES },
-        { detailPathData: addMirrorImage('M-26 -70Q-31 -56 -41 -45') },
-      ],
+      parts: [createDividers(FIR_TIER_LINES, 0.5), { detailPathData: addMirrorImage('M-26 -70Q-31 -56 -41 -45') }],
     },
   ],
 };
@@ -46,10 +43,7 @@ export const roundTree: SceneElement = {
         width: 52,
         height: 14,
       }),
-      detailPathData: repeatPath('M-10 0Q0 11 10 0', [
-        { x: -38, y: -156 },
-        { x: 36, y: -166 },
-      ]),
+      solidPathData: createDots(getRadialPlacements({ y: -132, count: 7, radius: 54, startAngle: -180, endAngle: 0 })),
     },
     { linePathData: 'M0 6C2 -40 -2 -90 0 -140M0 -76Q-22 -88 -32 -114M0 -94Q22 -104 30 -128' },
   ],

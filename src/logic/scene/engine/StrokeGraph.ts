@@ -1,5 +1,5 @@
 import type { Point } from '../../../types/geometry';
-import { getDistance, interpolateNumber, interpolatePoint, projectOntoSegment } from '../../geometry/point';
+import { getAngle, getDistance, interpolateNumber, interpolatePoint, projectOntoSegment } from '../../geometry/point';
 import { findCrossingFraction } from '../../geometry/segment';
 
 import type { FlatPath, PathSample } from './flatPath';
@@ -7,7 +7,7 @@ import { SegmentGrid } from './SegmentGrid';
 import type { Stroke } from './visibleInk';
 
 export interface Vertex extends Point {
-  /** The edges that start here. */
+  /** The edges that start here, in clockwise order. */
   edges: Edge[];
 }
 
@@ -26,6 +26,7 @@ export class Edge {
   readonly endPosition: number;
   /** The same chord in the other direction. */
   readonly twin: Edge;
+  isRemoved = false;
 
   constructor(
     readonly start: Vertex,
@@ -42,6 +43,15 @@ export class Edge {
 
 export function getTotalLength(edges: Edge[]): number {
   return edges.reduce((length, edge) => length + getDistance(edge.start, edge.end), 0);
+}
+
+function attachEdge(edge: Edge): void {
+  const { start } = edge;
+  start.edges.push(edge);
+  // Two edges are in clockwise order either way round.
+  if (start.edges.length > 2) {
+    start.edges.sort((first, second) => getAngle(start, first.end) - getAngle(start, second.end));
+  }
 }
 
 /** The visible strokes of a page, joined wherever they meet. */
@@ -90,7 +100,7 @@ export class StrokeGraph {
     this.addEdge(vertex, end, { stroke: source.stroke, startPosition, endPosition: source.endPosition });
   }
 
-  /** Returns a new vertex at the point of `edge` that is nearest to `point`. */
+  /** Returns a new vertex on `edge`, nearest to `point`. Its edges lead to the start and the end, in that order. */
   splitEdge(edge: Edge, point: Point): Vertex {
     const { start, end, stroke, startPosition, endPosition } = edge;
     const fraction = projectOntoSegment(point, start, end);
@@ -106,14 +116,15 @@ export class StrokeGraph {
   removeEdge(edge: Edge): void {
     [edge, edge.twin].forEach((direction) => {
       direction.start.edges = direction.start.edges.filter((other) => other !== direction);
+      direction.isRemoved = true;
       this.grid.removeSegment(direction);
     });
   }
 
   private addEdge(start: Vertex, end: Vertex, source: EdgeSource): void {
     const edge = new Edge(start, end, source);
-    start.edges.push(edge);
-    end.edges.push(edge.twin);
+    attachEdge(edge);
+    attachEdge(edge.twin);
     this.grid.addSegment(edge);
   }
 

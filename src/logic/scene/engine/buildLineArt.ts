@@ -4,7 +4,7 @@ import { PALETTE_SIZE } from '../../../types/palette';
 import { encodePathData } from '../../geometry/pathData';
 import { orderSlots } from '../scenePalette';
 
-import { findCells } from './cells';
+import { absorbInkCells } from './absorbInkCells';
 import { convertSectionToSubpath } from './flatPath';
 import { joinStrokes } from './joinStrokes';
 import type { Layer } from './layer';
@@ -28,11 +28,10 @@ export interface LineArtBuild {
 export function buildLineArt(layers: Layer[]): LineArtBuild {
   const visibleInk = findVisibleInk(layers);
   const graph = joinStrokes(visibleInk.strokes);
-  const cellMap = findCells(graph, layers);
-  const mergeRepairs = mergeCells(graph, cellMap);
-  const { shapes, inkSubpaths } = createRegionShapes(cellMap);
-  const detailInk = trimDetails(visibleInk, graph);
-  const { labels, details, repairs: labelRepairs } = placeLabels(shapes, detailInk);
+  const { cellMap, repairs: mergeRepairs } = mergeCells(graph, layers);
+  const inkSubpaths = absorbInkCells(graph, cellMap);
+  const shapes = createRegionShapes(cellMap);
+  const { labels, details, marks, repairs: labelRepairs } = placeLabels(shapes, trimDetails(visibleInk, graph));
 
   const regions = shapes.map(({ subpaths, name }, index) => ({
     index,
@@ -45,7 +44,7 @@ export function buildLineArt(layers: Layer[]): LineArtBuild {
     lineArt: {
       regions,
       detailPathD: encodePathData(details.map(convertSectionToSubpath)),
-      solidPathD: encodePathData(inkSubpaths.concat(detailInk.marks)),
+      solidPathD: encodePathData(inkSubpaths.concat(marks)),
     },
     slotOrder: orderSlots(shapes.map(({ area, cell }) => ({ area, ...cell.layer.attributes }))),
     subjectBlending: measureSubjectBlending(shapes, cellMap),

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Point } from '../../../types/geometry';
 import { findLabel, type Label } from '../../geometry/labelPoint';
 import { getAngle, getDistance, getPolarPoint, interpolatePoint } from '../../geometry/point';
@@ -45,8 +47,8 @@ export interface CellMap {
 export const RADIUS_MARGIN = 2 * FLATTENING_TOLERANCE;
 export const MIN_LABEL_RADIUS = MIN_INSCRIBED_RADIUS + RADIUS_MARGIN;
 
-/** The area of a loop around a bare line is 0 but for rounding error. */
-const MIN_CELL_AREA = 1e-7;
+/** Relative to its bounds. The area of a loop around a bare line is 0 but for rounding error. */
+const MIN_RELATIVE_AREA = 1e-12;
 const PROBE_DISTANCE = 0.02;
 const FINE_LABEL_PRECISION = 0.7;
 
@@ -101,13 +103,17 @@ function getInteriorPoint({ edges }: Loop): Point {
   return getPolarPoint(interpolatePoint(start, end, 0.5), getAngle(start, end) + 90, PROBE_DISTANCE);
 }
 
+function isOuterLoop({ area, bounds }: Loop): boolean {
+  return area > MIN_RELATIVE_AREA * (bounds.right - bounds.left) * (bounds.bottom - bounds.top);
+}
+
 /** Returns one list for each cell: its outer loop, then its holes. */
 function groupLoops(loops: Loop[]): Loop[][] {
   const groupsBySize = loops
-    .filter(({ area }) => area > MIN_CELL_AREA)
+    .filter(isOuterLoop)
     .reverse()
     .map((loop) => [loop]);
-  for (const hole of loops.filter(({ area }) => area <= MIN_CELL_AREA)) {
+  for (const hole of loops.filter((loop) => !isOuterLoop(loop))) {
     const leftmostPoint = hole.ring.reduce((leftmost, point) => (point.x < leftmost.x ? point : leftmost));
     const probe = { x: leftmostPoint.x - PROBE_DISTANCE, y: leftmostPoint.y };
     // The loop around the outside of the page is in no group.
@@ -118,30 +124,42 @@ function groupLoops(loops: Loop[]): Loop[][] {
   return groupsBySize;
 }
 
-/** Returns the cells of `graph` by ascending size. The first of `layers` must cover the page. */
-export function findCells(graph: StrokeGraph, layers: Layer[]): CellMap {
-  graph.vertices
-    .filter(({ edges }) => edges.length > 2)
-    .forEach((vertex) =>
-      vertex.edges.sort((first, second) => getAngle(vertex, first.end) - getAngle(vertex, second.end)),
-    );
+function createCell(loops: Loop[], layers: Layer[], previousMap?: CellMap): Cell {
+  const edges = loops.flatMap((loop) => loop.edges);
+  const previousCells = previousMap ? edges.map((edge) => previousMap.cellsByEdge.get(edge)) : [];
+  const previousCell = previousCells.find(Boolean);
+  if (previousCell?.edges.length === edges.length && previousCells.every((cell) => cell === previousCell)) {
+    return previousCell;
+  }
 
-  const cellsByEdge = new Map<Edge, Cell>();
-  const cells = groupLoops(traceLoops(graph.vertices.flatMap(({ edges }) => edges))).map((loops) => {
-    const layer = findTopLayer(getInteriorPoint(loops[0]), layers) ?? layers[0];
-    const cell: Cell = {
-      edges: loops.flatMap(({ edges }) => edges),
-      area: loops.reduce((area, loop) => area + loop.area, 0),
-      layer,
-      label: null,
-      isInk: layer.attributes.paletteSlot === 'ink',
-    };
-    cell.label = findCellLabel(
+  const layer = previousCell?.layer ?? findTopLayer(getInteriorPoint(loops[0]), layers) ?? layers[0];
+  const isInk = previousCell?.isInk ?? layer.attributes.paletteSlot === 'ink';
+  const cell = { edges, area: sumBy(loops, ({ area }) => area), layer, isInk, label: null };
+  return {
+    ...cell,
+    label: findCellLabel(
       cell,
       loops.map(({ ring }) => ring),
-    );
-    cell.edges.forEach((edge) => cellsByEdge.set(edge, cell));
-    return cell;
-  });
+    ),
+  };
+}
+
+/**
+ * Returns the cells of `graph` by ascending size. The first of `layers` must cover the page. Cells that are unchanged
+ * since `previousMap` are not measured again.
+ */
+export function findCells(graph: StrokeGraph, layers: Layer[], previousMap?: CellMap): CellMap {
+  const loops = traceLoops(graph.vertices.flatMap(({ edges }) => edges));
+  const cells = groupLoops(loops).map((cellLoops) => createCell(cellLoops, layers, previousMap));
+  const cellsByEdge = new Map<Edge, Cell>();
+  cells.forEach((cell) => cell.edges.forEach((edge) => cellsByEdge.set(edge, cell)));
   return { cells, cellsByEdge };
+}
+
+/** Makes `cell` part of `neighbour`, once an edge between them has been removed from the graph. */
+export function transferCell(cell: Cell, neighbour: Cell, { cells, cellsByEdge }: CellMap): void {
+  cell.edges.forEach((edge) => cellsByEdge.set(edge, neighbour));
+  cells.splice(cells.indexOf(cell), 1);
+  neighbour.edges = neighbour.edges.concat(cell.edges).filter((edge) => !edge.isRemoved);
+  neighbour.area += cell.area;
 }

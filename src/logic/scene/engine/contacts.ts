@@ -24,6 +24,8 @@ const MIN_LOOP_RATIO = 4;
 const MIN_LOOP_LENGTH = 12;
 /** A line whose centre comes this near the edge of other ink is meant to join it. */
 const JOIN_DISTANCE = 1;
+/** The sine of the shallowest angle, about 14 degrees, at which a line can join other ink. */
+const MIN_DEPARTURE_SLOPE = 0.25;
 
 function closesLoop(probes: Probe[], index: number): boolean {
   const { sample, arcLength } = probes[index];
@@ -42,14 +44,16 @@ function closesLoop(probes: Probe[], index: number): boolean {
 /** Returns true if the line goes straight into other ink and straight out, as opposed to grazing it or touching twice. */
 function isCleanJoin(contact: Probe[]): boolean {
   const distances = contact.map(({ inkDistance }) => inkDistance);
-  const minDistance = Math.min(...distances);
-  const joinIndex = distances.indexOf(minDistance);
-  return (
-    minDistance < JOIN_DISTANCE &&
-    distances.every(
-      (distance, index) => index === joinIndex || distance > distances[index < joinIndex ? index + 1 : index - 1],
-    )
-  );
+  const joinIndex = distances.indexOf(Math.min(...distances));
+  const isDeparting = ({ inkDistance, arcLength }: Probe, index: number) => {
+    // The true join lies between two probes, so the probes beside it can be equally near.
+    if (Math.abs(index - joinIndex) <= 1) {
+      return true;
+    }
+    const nearerProbe = contact[index < joinIndex ? index + 1 : index - 1];
+    return inkDistance - nearerProbe.inkDistance > MIN_DEPARTURE_SLOPE * Math.abs(arcLength - nearerProbe.arcLength);
+  };
+  return distances[joinIndex] < JOIN_DISTANCE && contact.every(isDeparting);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { Point } from '../../../types/geometry';
 import { convertRingToSubpath } from '../../geometry/pathData';
 import { getDistance, interpolatePoint, projectOntoSegment } from '../../geometry/point';
@@ -78,25 +80,31 @@ function findGap(graph: StrokeGraph, vertex: Vertex): { edge: Edge; endVertex: V
 }
 
 /** Bridges each gap at `vertex`, so that what looks closed is closed. Returns true if there was one. */
-export function closeGaps(graph: StrokeGraph, vertex: Vertex): boolean {
+function closeGaps(graph: StrokeGraph, vertex: Vertex): boolean {
   const gap = vertex.edges.length > 0 ? findGap(graph, vertex) : null;
   if (!gap) {
     return false;
   }
-  graph.addChord(vertex, gap.endVertex ?? graph.splitEdge(gap.edge, vertex), {
-    stroke: null,
-    startPosition: 0,
-    endPosition: 1,
-  });
-  closeGaps(graph, vertex);
+  const target = gap.endVertex ?? graph.splitEdge(gap.edge, vertex);
+  graph.addChord(vertex, target, { stroke: null, startPosition: 0, endPosition: 1 });
+  // The bridge is a line too, and may leave a gap of its own.
+  closeGapsNear(graph, [vertex]);
   return true;
+}
+
+/** Bridges each gap within reach of `points`. Returns true if there was one. */
+export function closeGapsNear(graph: StrokeGraph, points: Point[]): boolean {
+  const edges = points.flatMap((point) => graph.grid.findNearPoint(point));
+  return uniq(edges.flatMap(({ start, end }) => [start, end]))
+    .map((vertex) => closeGaps(graph, vertex))
+    .includes(true);
 }
 
 /** Joins `strokes` and the edge of the page into a graph whose cells are the cells that a reader sees. */
 export function joinStrokes(strokes: Stroke[]): StrokeGraph {
   const graph = new StrokeGraph();
   const pageEdge = createFlatPath(convertRingToSubpath(convertBoundsToRing(PAGE_BOUNDS)), () => 0);
-  graph.addStroke({ path: pageEdge, samples: pageEdge.samples, zIndex: Infinity });
+  graph.addStroke({ path: pageEdge, samples: pageEdge.samples, zIndex: Infinity, element: null, isFreeLine: false });
   strokes.forEach((stroke) => graph.addStroke(stroke));
   graph.vertices.forEach((vertex) => removeStub(graph, vertex));
   graph.vertices.forEach((vertex) => closeGaps(graph, vertex));

@@ -1,7 +1,13 @@
 import type { PaletteSlot } from '../../../data/kindPalettes';
 import type { Point } from '../../../types/geometry';
-import { doBoundsOverlap, getBoundsCentre, isPointInBounds, isPointInRing, type Bounds } from '../../geometry/polygon';
-import { isSegmentNearBounds } from '../../geometry/segment';
+import {
+  doBoundsOverlap,
+  getBoundsCentre,
+  isPointInBounds,
+  isPointInRing,
+  isPolylineNearBounds,
+  type Bounds,
+} from '../../geometry/polygon';
 import type { Scatter, ScenePart } from '../sceneElement';
 
 import type { FlatPath } from './flatPath';
@@ -47,6 +53,11 @@ export function isPointInLayer(point: Point, layer: Layer): boolean {
   return layer.outlines.some(containsPoint) && !layer.holes.some(containsPoint);
 }
 
+export function isPointVisible(point: Point, { containers, frontLayers }: Surroundings): boolean {
+  const containsPoint = (layer: Layer) => isPointInBounds(point, layer.bounds) && isPointInLayer(point, layer);
+  return containers.every(containsPoint) && !frontLayers.some(containsPoint);
+}
+
 /** Returns the layer that is seen at `point`. */
 export function findTopLayer(point: Point, layers: Layer[]): Layer | null {
   for (let index = layers.length - 1; index >= 0; index--) {
@@ -58,18 +69,8 @@ export function findTopLayer(point: Point, layers: Layer[]): Layer | null {
   return null;
 }
 
-function isAnyPathNearBounds(paths: FlatPath[], bounds: Bounds): boolean {
-  return paths.some(({ samples, bounds: pathBounds }) => {
-    if (!doBoundsOverlap(pathBounds, bounds)) {
-      return false;
-    }
-    for (let index = 1; index < samples.length; index++) {
-      if (isSegmentNearBounds(samples[index - 1], samples[index], bounds)) {
-        return true;
-      }
-    }
-    return false;
-  });
+export function isAnyPathNearBounds(paths: FlatPath[], bounds: Bounds): boolean {
+  return paths.some((path) => doBoundsOverlap(path.bounds, bounds) && isPolylineNearBounds(path.samples, bounds));
 }
 
 /** Tells whether `bounds` lies inside the shape of `layer`, outside it, or possibly across its edge. */

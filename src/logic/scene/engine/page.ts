@@ -6,3 +6,7 @@ export const PAGE_CENTRE = PAGE_SIZE / 2;
 
 export const MIN_SCENE_REGION_COUNT = 25;
 export const MIN_INSCRIBED_RADIUS = 12;
+
+export function isWithinPage({ left, top, right, bottom }: Bounds): boolean {
+  return left >= 0 && top >= 0 && right <= PAGE_SIZE && bottom <= PAGE_SIZE;
+}

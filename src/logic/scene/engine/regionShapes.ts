@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { PALETTE_SIZE } from '../../../types/palette';
 import { getSweptArea } from '../../geometry/bezier';
@@ -30,7 +30,7 @@ const MIN_LOOP_SIZE = 0.1;
 /** Lines that were closer than this were drawn to meet. */
 const MIN_REPORTED_GAP_WIDTH = 3;
 
-function traceCell(cell: Cell): Pick<RegionShape, 'polygon' | 'subpaths' | 'area'> {
+export function traceCell(cell: Cell): Pick<RegionShape, 'polygon' | 'subpaths' | 'area'> {
   const loops = traceLoops(cell.edges).filter(
     ({ bounds }) => Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top) >= MIN_LOOP_SIZE,
   );
@@ -42,31 +42,13 @@ function traceCell(cell: Cell): Pick<RegionShape, 'polygon' | 'subpaths' | 'area
   };
 }
 
-/** Returns the regions by descending area, and the outlines of the ink cells, each of which lies in one region. */
-export function createRegionShapes({ cells, cellsByEdge }: CellMap): { shapes: RegionShape[]; inkSubpaths: Subpath[] } {
-  const shapes = cells.flatMap((cell) =>
-    cell.label ? { cell, name: getLayerName(cell.layer), label: cell.label, ...traceCell(cell) } : [],
-  );
-  const shapesByCell = new Map<Cell | undefined, RegionShape>(shapes.map((shape) => [shape.cell, shape]));
-
-  // Regions must cover the page, so each ink cell joins a neighbour. One amid other ink waits until that ink has.
-  const inkSubpaths: Subpath[] = [];
-  const inkCells = cells.filter(({ isInk }) => isInk);
-  for (let pass = 0; pass < inkCells.length && shapesByCell.size < cells.length; pass++) {
-    for (const cell of inkCells.filter((inkCell) => !shapesByCell.has(inkCell))) {
-      const sharedEdges = cell.edges.filter(({ twin }) => shapesByCell.has(cellsByEdge.get(twin)));
-      const longestEdge = maxBy(sharedEdges, ({ start, end }) => getDistance(start, end));
-      const hostShape = longestEdge && shapesByCell.get(cellsByEdge.get(longestEdge.twin));
-      if (hostShape) {
-        const { subpaths, area } = traceCell(cell);
-        inkSubpaths.push(...subpaths);
-        hostShape.subpaths.push(...subpaths);
-        hostShape.area += area;
-        shapesByCell.set(cell, hostShape);
-      }
-    }
-  }
-  return { shapes: shapes.sort((first, second) => second.area - first.area), inkSubpaths };
+/** Returns the regions by descending area. */
+export function createRegionShapes({ cells }: CellMap): RegionShape[] {
+  return cells
+    .flatMap((cell) =>
+      cell.label ? { cell, name: getLayerName(cell.layer), label: cell.label, ...traceCell(cell) } : [],
+    )
+    .sort((first, second) => second.area - first.area);
 }
 
 /** Returns the fraction of the subject's silhouette that has the same colour index on both sides. */

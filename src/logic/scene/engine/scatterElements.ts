@@ -27,6 +27,8 @@ import { PAGE_BOUNDS } from './page';
 
 const DEFAULT_CLEARANCE = 14;
 const MAX_ATTEMPT_COUNT = 60;
+/** After this many copies have found no room, the part is taken to be full. */
+const MAX_MISS_COUNT = 2;
 /** Of this many free positions, the furthest from earlier copies wins, which spreads the copies evenly. */
 const CANDIDATE_COUNT = 3;
 
@@ -88,7 +90,8 @@ export function scatterElements(layers: Layer[], builder: LayerBuilder, random: 
 
   for (const { layer, surroundings } of listLayers(layers)) {
     for (const scatter of layer.scatters) {
-      for (let index = 0; index < scatter.count; index++) {
+      let missCount = 0;
+      for (let index = 0; index < scatter.count && missCount < MAX_MISS_COUNT; index++) {
         const element = scatter.elements[index % scatter.elements.length];
         const search = {
           scatter,
@@ -97,11 +100,12 @@ export function scatterElements(layers: Layer[], builder: LayerBuilder, random: 
           surroundings: getInnerSurroundings(layer, surroundings),
         };
         const placement = maxBy(findFreePlacements(search, random), getIsolation);
-        if (!placement) {
-          break;
+        if (placement) {
+          usedPoints.push(placement);
+          layer.children.push(...builder.buildLayers([placeElement(element, placement)]));
+        } else {
+          missCount++;
         }
-        usedPoints.push(placement);
-        layer.children.push(...builder.buildLayers([placeElement(element, placement)]));
       }
     }
   }

@@ -1,12 +1,11 @@
 import { pageStrokeWidths } from '../../../theme/tokens';
 import type { Point } from '../../../types/geometry';
 import { getDistance, getDistanceToSegment } from '../../geometry/point';
-import { getPolylineLength, isPointInBounds } from '../../geometry/polygon';
+import { getPolylineLength } from '../../geometry/polygon';
 import type { Segment } from '../../geometry/segment';
 
 import { findOpenStretches, MIN_INK_GAP, PROBE_SPACING, type Probe } from './contacts';
 import { interpolateSample, sliceSection, type FlatPath, type PathSample, type PathSection } from './flatPath';
-import { PAGE_BOUNDS } from './page';
 import { SEARCH_RADIUS, SegmentGrid } from './SegmentGrid';
 import type { StrokeGraph } from './StrokeGraph';
 import type { VisibleInk } from './visibleInk';
@@ -60,7 +59,6 @@ export function trimDetails(ink: DetailInk, graph: StrokeGraph): DetailInk {
   const addToGrid = (samples: PathSample[]) =>
     samples.slice(1).forEach((end, index) => detailGrid.addSegment({ start: samples[index], end }));
   const isMarkClear = ({ samples }: FlatPath) =>
-    samples.every((sample) => isPointInBounds(sample, PAGE_BOUNDS)) &&
     probeLine(samples, graph, detailGrid).every(({ inkDistance }) => inkDistance >= MIN_MARK_GAP);
 
   const trimmedInk: DetailInk = { details: [], marks: [] };

@@ -1,14 +1,18 @@
-import { getBoundsCentre, isPointInBounds } from '../../geometry/polygon';
+import { getBoundsCentre } from '../../geometry/polygon';
+import type { ScenePart } from '../sceneElement';
 
 import { clipPaths } from './clipPaths';
 import type { FlatPath, PathSection } from './flatPath';
-import { getInnerSurroundings, isPointInLayer, listLayers, type Layer, type Surroundings } from './layer';
-import { PAGE_BOUNDS } from './page';
+import { getInnerSurroundings, isPointVisible, listLayers, type Layer, type Surroundings } from './layer';
+import { isWithinPage } from './page';
 
 /** A visible stretch of an outline or of a line of outline weight. */
 export interface Stroke extends PathSection {
   /** Higher is nearer the viewer. */
   zIndex: number;
+  element: ScenePart | null;
+  /** True for a line that is not a pattern inside a shape, such as a stem or a string. */
+  isFreeLine: boolean;
 }
 
 export interface VisibleInk {
@@ -29,10 +33,8 @@ function clipOutlines(layer: Layer, surroundings: Surroundings): PathSection[] {
   return outlineSections.concat(clipPaths(layer.holes, surroundings));
 }
 
-function isMarkVisible(mark: FlatPath, { containers, frontLayers }: Surroundings): boolean {
-  const centre = getBoundsCentre(mark.bounds);
-  const containsCentre = (layer: Layer) => isPointInBounds(centre, layer.bounds) && isPointInLayer(centre, layer);
-  return isPointInBounds(centre, PAGE_BOUNDS) && containers.every(containsCentre) && !frontLayers.some(containsCentre);
+function isMarkVisible(mark: FlatPath, surroundings: Surroundings): boolean {
+  return isWithinPage(mark.bounds) && isPointVisible(getBoundsCentre(mark.bounds), surroundings);
 }
 
 /** Removes every line and mark that is hidden behind a shape, outside its own shape or off the page. */
@@ -41,7 +43,15 @@ export function findVisibleInk(layers: Layer[]): VisibleInk {
   listLayers(layers).forEach(({ layer, surroundings }, layerIndex) => {
     const innerSurroundings = getInnerSurroundings(layer, surroundings);
     const addStrokes = (sections: PathSection[], zIndex: number) =>
-      sections.forEach(({ path, samples }) => ink.strokes.push({ path, samples, zIndex }));
+      sections.forEach(({ path, samples }) =>
+        ink.strokes.push({
+          path,
+          samples,
+          zIndex,
+          element: layer.attributes.element,
+          isFreeLine: layer.outlines.length === 0 && surroundings.containers.length === 0,
+        }),
+      );
 
     const innerSections = clipPaths(layer.lines.concat(layer.details), innerSurroundings);
     addStrokes(

@@ -64,12 +64,19 @@ export function getPointsAlong(
   return range(count).map((index) => getPoint((index + 0.5) / count, offset));
 }
 
+/** Evaluates the polynomial through `values` (Lagrange's formula), so that a width changes without corners. */
 function interpolateProfile(values: number[], fraction: number): number {
   const position = fraction * (values.length - 1);
-  return interpolateNumber(values[Math.floor(position)], values[Math.ceil(position)], position % 1);
+  const getWeight = (index: number) =>
+    values.reduce(
+      (weight, _value, otherIndex) =>
+        otherIndex === index ? weight : (weight * (position - otherIndex)) / (index - otherIndex),
+      1,
+    );
+  return values.reduce((total, value, index) => total + value * getWeight(index), 0);
 }
 
-/** Returns a curve to the right of the smooth path `source`. Several `offsets` are spread evenly along it. */
+/** Returns a curve to the right of the smooth path `source`. Up to 5 `offsets` are spread evenly along it. */
 export function offsetPath(source: PathSource, ...offsets: number[]): Subpath {
   const { length, isClosed, getPoint } = measurePath(source);
   const points = spreadEvenly(Math.max(7, Math.ceil(length / OFFSET_SPACING)), 0, 1).map((fraction) =>
@@ -78,7 +85,7 @@ export function offsetPath(source: PathSource, ...offsets: number[]): Subpath {
   return createSmoothPath(isClosed ? points.slice(1) : points, { isClosed });
 }
 
-/** Returns a shape around the smooth path `spine`. `widths` are spread evenly along it: `[40, 0]` tapers to a point. */
+/** Returns a shape around the smooth path `spine`. Up to 5 `widths` are spread along it: `[40, 0]` tapers. */
 export function createRibbon(spine: PathSource, widths: number[]): Subpath {
   const createSide = (side: number) => offsetPath(spine, ...widths.map((width) => (side * width) / 2));
   return joinIntoShape(createSide(-1), reversePath(createSide(1)));

@@ -1,7 +1,9 @@
 import type { Point } from '../../../types/geometry';
 import { PAGE_SIZE } from '../../../types/lineArt';
+import type { Bezier } from '../../geometry/bezier';
 import { flattenSubpath, type Subpath } from '../../geometry/pathData';
 import { interpolateNumber } from '../../geometry/point';
+import { getBounds } from '../../geometry/polygon';
 import type { SceneContext } from '../composition';
 import { PAGE_CENTRE } from '../engine/page';
 import { getSubpaths, type PathSource } from '../sceneElement';
@@ -42,6 +44,13 @@ function getExtrema({ random, curveStyle }: ContourContext, options: ContourOpti
   return extrema;
 }
 
+function dropOffPageCurves(curves: Bezier[]): Subpath {
+  return {
+    curves: curves.filter(([start, , , end]) => end.x > -BLEED && start.x < PAGE_SIZE + BLEED),
+    isClosed: false,
+  };
+}
+
 /** Returns a line across the page, for a ridge or a swell, in the curve character of the feelings. */
 export function createContour(context: ContourContext, options: ContourOptions): Subpath {
   const { slope = 0 } = options;
@@ -55,7 +64,7 @@ export function createContour(context: ContourContext, options: ContourOptions):
     const span = end.x - extrema[index].x;
     return [extrema[index], getHandle(index, span), getHandle(index + 1, -span), end];
   });
-  return { curves, isClosed: false };
+  return dropOffPageCurves(curves);
 }
 
 /** Returns a line of pointed crests across the page, for water. A negative `amplitude` gives the top of a cloud bank. */
@@ -73,12 +82,13 @@ export function createCuspedContour(context: ContourContext, options: ContourOpt
     });
     return [[start, getHandle(start), getHandle(end), end]];
   });
-  return { curves, isClosed: false };
+  return dropOffPageCurves(curves);
 }
 
-/** Returns the shape between `contour`, drawn from left to right, and the level `bottom`: by default, off the page. */
-export function closeBelow(contour: PathSource, bottom = PAGE_SIZE + 4 * BLEED): Subpath {
+/** Returns the shape from `contour`, drawn from left to right, down to beyond the page. */
+export function closeBelow(contour: PathSource): Subpath {
   const points = getSubpaths(contour)[0].curves.flat();
+  const bottom = Math.max(PAGE_SIZE, getBounds(points).bottom) + BLEED;
   return joinIntoShape(
     contour,
     createLine({ x: points[points.length - 1].x, y: bottom }, { x: points[0].x, y: bottom }),

@@ -1,7 +1,7 @@
 import type { Point } from '../../../types/geometry';
 import type { Bezier } from '../../geometry/bezier';
 import { closeCurves, convertPolylineToSubpath, type Subpath } from '../../geometry/pathData';
-import { getAngle, getDistance, getPolarPoint } from '../../geometry/point';
+import { getAngle, getDistance, getPolarPoint, RADIANS_PER_DEGREE } from '../../geometry/point';
 import { createTransform, transformSubpath, type Placement, type Transform } from '../../geometry/transform';
 import { getSubpaths, type PathSource } from '../sceneElement';
 
@@ -15,17 +15,28 @@ export function createLine(...points: Point[]): Subpath {
 
 /** Returns a curve without corners through `points`. */
 export function createSmoothPath(points: Point[], { isClosed = false } = {}): Subpath {
-  const getPoint = (index: number) =>
-    points[isClosed ? (index + points.length) % points.length : Math.max(0, Math.min(points.length - 1, index))];
-  const getTangent = (index: number) => getAngle(getPoint(index - 1), getPoint(index + 1));
+  const getPoint = (index: number) => points[(index + points.length) % points.length];
+  const tangents = points.map((_point, index) => getAngle(getPoint(index - 1), getPoint(index + 1)));
+  if (!isClosed) {
+    // An end continues the bend of its neighbour, as an arc would.
+    const getEndTangent = (chordAngle: number, neighbourIndex: number) =>
+      points.length > 2 ? 2 * chordAngle - tangents[neighbourIndex] : chordAngle;
+    tangents[0] = getEndTangent(getAngle(points[0], points[1]), 1);
+    tangents[points.length - 1] = getEndTangent(getAngle(getPoint(-2), getPoint(-1)), points.length - 2);
+  }
+
   const curves = points.slice(isClosed ? 0 : 1).map((_point, index) => {
     const start = getPoint(index);
     const end = getPoint(index + 1);
-    const handleLength = getDistance(start, end) / 3;
+    const getHandle = (anchor: Point, tangent: number, direction: number) => {
+      // This length gives a circular arc when both ends turn equally.
+      const cosine = Math.max(0, Math.cos((tangent - getAngle(start, end)) * RADIANS_PER_DEGREE));
+      return getPolarPoint(anchor, tangent, (direction * 2 * getDistance(start, end)) / (3 * (1 + cosine)));
+    };
     return [
       start,
-      getPolarPoint(start, getTangent(index), handleLength),
-      getPolarPoint(end, getTangent(index + 1), -handleLength),
+      getHandle(start, tangents[index], 1),
+      getHandle(end, tangents[(index + 1) % points.length], -1),
       end,
     ];
   });

@@ -4,6 +4,7 @@ import type { Point } from '../../../types/geometry';
 import type { Subpath } from '../../geometry/pathData';
 import { getPolarPoint } from '../../geometry/point';
 import { getBoundsCentre, type Bounds } from '../../geometry/polygon';
+import type { PathSource, ScenePart } from '../sceneElement';
 
 import { createScallops, spreadEvenly, type PathPoint } from './alongPath';
 import { createLine, placePath, repeatPath } from './paths';
@@ -104,4 +105,14 @@ export function createScales(
     const start = { x: left - (row % 2) * (width / 2), y: top + row * Math.abs(depth) };
     return createScallops(createLine(start, { x: start.x + rowLength, y: start.y }), { width, height: -depth });
   });
+}
+
+/** Returns `lines` as a part that divides its parent into regions from `minDensity`, and only decorates it below that. */
+export function createDividers(lines: PathSource, minDensity: number): ScenePart {
+  return {
+    parts: [
+      { minDensity, linePathData: lines },
+      { maxDensity: minDensity, detailPathData: lines },
+    ],
+  };
 }

@@ -1,12 +1,13 @@
 import { getCountForDensity } from '../composition';
 import { broadLeaf } from '../elements/leaves';
-import { createFern } from '../elements/plants';
 import { PAGE_CENTRE } from '../engine/page';
 import { createDots, getRadialPlacements } from '../kit/patterns';
 import { createCircle, createRosette } from '../kit/shapes';
 import { placeElement, type ScenePart } from '../sceneElement';
 
 import type { OrnamentContext } from './ornament';
+
+const CROWDED_SCALE = 0.88;
 
 // Each bed is drawn around an origin at the bottom centre of the frame.
 
@@ -18,14 +19,11 @@ function addMirroredCopy(part: ScenePart): ScenePart[] {
 function createPosy({ random, motifs }: OrnamentContext): ScenePart[] {
   const [mainBloom, sideBloom = mainBloom] = random.shuffleItems(motifs.blooms);
   const leaf = random.pickItem(motifs.leaves);
-  const outerFoliage = random.getBoolean()
-    ? createFern({ spine: 'M70 30C130 -60 230 -110 350 -84', width: 130 })
-    : placeElement(broadLeaf, { x: 120, y: 0, rotation: 64 });
   const side: ScenePart = {
     parts: [
-      outerFoliage,
-      placeElement(leaf, { x: 50, y: -84, rotation: 44, scale: 1.15 }),
-      { ...placeElement(sideBloom, { x: 128, y: -30, scale: 0.9, rotation: 20 }), minDensity: 0.2 },
+      placeElement(broadLeaf, { x: 130, y: -6, rotation: 62 }),
+      placeElement(leaf, { x: 70, y: -90, rotation: 42, scale: 1.15 }),
+      { ...placeElement(sideBloom, { x: 146, y: -28, scale: 1, rotation: 20 }), minDensity: 0.2 },
     ],
   };
   return [...addMirroredCopy(side), placeElement(mainBloom, { y: -72, scale: 1.35 })];
@@ -67,5 +65,6 @@ function createLeafFan({ random, motifs }: OrnamentContext): ScenePart[] {
 /** The ornament of the stomach: it rises from the bottom centre. */
 export function createBed(context: OrnamentContext): ScenePart[] {
   const parts = context.random.pickItem([createPosy, createRisingMandala, createLeafFan])(context);
-  return [placeElement({ parts }, { x: PAGE_CENTRE, y: context.frame.bottom })];
+  const scale = context.bodyAreas.length > 2 ? CROWDED_SCALE : 1;
+  return [placeElement({ parts }, { x: PAGE_CENTRE, y: context.frame.bottom, scale })];
 }

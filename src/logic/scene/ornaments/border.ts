@@ -21,16 +21,24 @@ const SIDE_PLACEMENTS = getRadialPlacements({
   count: 4,
   radius: PAGE_CENTRE - BORDER_WIDTH / 2,
 });
-/** Half the length of a side between the corner blooms. */
-const SIDE_REACH = 372;
+/** Half the length of a side between the corner medallions. */
+const SIDE_REACH = 360;
+const CORNER_INSET = 68;
 const STAMP_SPACING = 62;
 
 const STAMPS: { layer: 'detailPathData' | 'solidPathData'; pathData: PathSource }[] = [
   { layer: 'solidPathData', pathData: createCircle({ radius: 5.5 }) },
   { layer: 'solidPathData', pathData: 'M-12 0L0 -7L12 0L0 7Z' },
   { layer: 'detailPathData', pathData: 'M-12 -11L-2 0L-12 11M2 -11L12 0L2 11' },
-  { layer: 'detailPathData', pathData: 'M-17 9C-4 12 -10 -11 5 -11C17 -11 18 5 7 5' },
+  { layer: 'detailPathData', pathData: 'M0 13V-13M-9 13Q-10 2 -19 -4M9 13Q10 2 19 -4' },
 ];
+
+const CORNER_MEDALLION: SceneElement = {
+  accessibilityLabel: 'Border',
+  name: 'corner',
+  paletteSlot: 'pine',
+  pathData: 'M-100 -100H70V0A70 70 0 0 1 0 70H-100Z',
+};
 
 /** Repeats `source` at each of `offsets` from the middle of every side. */
 function repeatOnSides(source: PathSource, offsets: number[]): PathSource {
@@ -53,7 +61,7 @@ export function createTiledBand(dividerOffsets: number[]): SceneElement {
   };
 }
 
-/** The ornament of the whole body: a patterned band around the page, with a bloom in each corner. */
+/** The ornament of the whole body: a patterned band around the page, with a medallion in each corner. */
 export function createBorder({ random, density, motifs }: OrnamentContext): ScenePart[] {
   const tileCount = getCountForDensity(density, 1, 3);
   const tileLength = (2 * SIDE_REACH) / tileCount;
@@ -66,17 +74,20 @@ export function createBorder({ random, density, motifs }: OrnamentContext): Scen
     ),
   );
   const stamp = random.pickItem(STAMPS);
-  const bloom = random.pickItem(motifs.blooms);
+  const emblem = random.pickItem(motifs.charms);
   const corners = getRadialPlacements({
     x: PAGE_CENTRE,
     y: PAGE_CENTRE,
     count: 4,
     startAngle: 45,
-    radius: (PAGE_CENTRE - 44) * Math.SQRT2,
+    radius: (PAGE_CENTRE - CORNER_INSET) * Math.SQRT2,
   });
 
   return [
     { ...createTiledBand(tileStarts.slice(1)), [stamp.layer]: repeatOnSides(stamp.pathData, stampOffsets) },
-    ...corners.map((corner) => placeElement(bloom, { ...corner, rotation: corner.rotation + 180, scale: 1.15 })),
+    ...corners.map((corner) => placeElement(CORNER_MEDALLION, { ...corner, rotation: corner.rotation + 45 })),
+    ...corners.map((corner) =>
+      placeElement(emblem, { x: corner.x, y: corner.y, scale: 0.85, isMirrored: corner.x > PAGE_CENTRE }),
+    ),
   ];
 }

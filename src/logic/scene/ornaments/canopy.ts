@@ -12,15 +12,15 @@ import { mirrorAcrossPage, type OrnamentContext } from './ornament';
 function createGarland({ random, density, frame, motifs }: OrnamentContext): ScenePart[] {
   const { left, top } = frame;
   const bough = createSprig({
-    stem: `M${left - 10} ${top + 108}C${left + 90} ${top + 70} 220 ${top + 62} 322 ${top + 78}`,
+    stem: `M${left - 10} ${top + 150}C${left + 90} ${top + 104} 220 ${top + 86} 345 ${top + 86}`,
     leaf: random.pickItem(motifs.leaves),
     leafCount: getCountForDensity(density, 4, left > 0 ? 5 : 6),
-    leafScale: 0.96,
+    leafScale: 0.92,
     bareFraction: 0.1,
   });
   const bloom = placeElement(random.pickItem(motifs.blooms), {
     x: PAGE_CENTRE,
-    y: top + 52,
+    y: top + 86,
     scale: 0.9,
     rotation: 180,
   });
@@ -86,15 +86,30 @@ function createValance({ random, density, frame }: OrnamentContext): ScenePart[]
 /** Hanging foliage that is longest in the corners, so that it forms an arch. */
 function createFringe({ random, density, frame, motifs }: OrnamentContext): ScenePart[] {
   const leaf = random.pickItem(motifs.leaves);
-  const sideCount = getCountForDensity(density, 4, 6);
+  const sideCount = getCountForDensity(density, 4, 5);
   const hangLeaf = (fraction: number) =>
     placeElement(leaf, {
       x: PAGE_CENTRE - fraction * (PAGE_CENTRE - frame.left - 14),
       y: frame.top - 26,
       rotation: 180 - 24 * fraction,
-      scale: 1.15 + 0.75 * fraction ** 2,
+      scale: 1.3 + 0.6 * fraction ** 2,
+      scaleX: 1.25 - 0.2 * fraction,
     });
-  const side = { parts: spreadEvenly(sideCount, 1 / sideCount, 1).map(hangLeaf) };
+  const hangBeads = (fraction: number) => {
+    const x = PAGE_CENTRE - fraction * (PAGE_CENTRE - frame.left - 44 - 40 * fraction ** 2);
+    return [0, 1, 2].map((index) =>
+      createCircle({
+        x: x + 9 * index * fraction,
+        y: frame.top + 92 + 90 * fraction ** 2 + 22 * index,
+        radius: 6 - index,
+      }),
+    );
+  };
+  const fractions = spreadEvenly(sideCount, 1 / sideCount, 1);
+  const side = {
+    parts: fractions.map(hangLeaf),
+    solidPathData: fractions.map((fraction) => hangBeads(fraction - 0.5 / sideCount)),
+  };
   return [hangLeaf(0), side, mirrorAcrossPage(side)];
 }
 

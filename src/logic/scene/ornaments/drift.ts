@@ -20,7 +20,7 @@ export function createDrift({ random, density, motifs }: OrnamentContext): Scene
   const leaves = spreadEvenly(getCountForDensity(density, 4, 5), 0.2, 1).map((fraction, index) => {
     const { x, y, rotation } = getPoint(fraction);
     const tilt = (index % 2 === 0 ? 1 : -1) * random.getNumber(25, 55);
-    return placeElement(leaf, { x, y, rotation: rotation + tilt, scale: interpolateNumber(1.1, 0.85, fraction) });
+    return placeElement(leaf, { x, y, rotation: rotation + tilt, scale: interpolateNumber(1.25, 0.95, fraction) });
   });
   return [{ detailPathData: createDashes(trail) }, ...leaves];
 }

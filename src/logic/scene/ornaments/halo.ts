@@ -1,6 +1,6 @@
 import { SUBJECT_RADIUS } from '../composition';
 import { repeatPath } from '../kit/paths';
-import { createDots, createRays, getRadialPlacements } from '../kit/patterns';
+import { createDividers, createDots, createRays, getRadialPlacements } from '../kit/patterns';
 import { createCircle, createRosette, UP_ANGLE, type PetalShape } from '../kit/shapes';
 import { placeElement, type ScenePart } from '../sceneElement';
 
@@ -13,13 +13,20 @@ const HALO_STYLES: { petalShape: PetalShape; count: number; notchHeight: number;
   { petalShape: 'flame', count: 18, notchHeight: 40, tipHeight: 82 },
 ];
 
+/** Leaves room for the other ornaments. */
+const SLIM_HALO_STYLE = { petalShape: 'round', count: 26, notchHeight: 30, tipHeight: 48 } as const;
+const DISC_MARGIN = 12;
+/** How far the halo reaches beyond the subject when it shares the page with other ornaments. */
+export const SLIM_HALO_REACH = DISC_MARGIN + SLIM_HALO_STYLE.tipHeight;
+
 /** From this density each petal is a region. */
 const DIVIDED_DENSITY = 0.6;
 
 /** The ornament of the chest: a mandala behind the subject. */
-export function createHalo({ random, focus }: OrnamentContext): ScenePart[] {
-  const { petalShape, count, notchHeight, tipHeight } = random.pickItem(HALO_STYLES);
-  const radius = SUBJECT_RADIUS * focus.scale + 12;
+export function createHalo({ random, focus, bodyAreas }: OrnamentContext): ScenePart[] {
+  const isCrowded = bodyAreas.some((area) => area !== 'chest' && area !== 'whole_body');
+  const { petalShape, count, notchHeight, tipHeight } = isCrowded ? SLIM_HALO_STYLE : random.pickItem(HALO_STYLES);
+  const radius = SUBJECT_RADIUS * focus.scale + DISC_MARGIN;
   const notchRadius = radius + notchHeight;
   const dividers = createRays({
     count,
@@ -28,8 +35,8 @@ export function createHalo({ random, focus }: OrnamentContext): ScenePart[] {
     outerRadius: radius - 1,
   });
   const petalMarks = random.getBoolean()
-    ? { solidPathData: createDots(getRadialPlacements({ count, radius: radius + 44 }), 5) }
-    : { detailPathData: repeatPath('M0 0V-24', getRadialPlacements({ count, radius })) };
+    ? { solidPathData: createDots(getRadialPlacements({ count, radius: radius + 0.58 * tipHeight }), 5) }
+    : { detailPathData: repeatPath('M0 0V-20', getRadialPlacements({ count, radius })) };
 
   const halo: ScenePart = {
     accessibilityLabel: 'Halo',
@@ -39,12 +46,10 @@ export function createHalo({ random, focus }: OrnamentContext): ScenePart[] {
         paletteSlot: 'rose',
         pathData: createRosette({ count, petalShape, innerRadius: notchRadius, outerRadius: radius + tipHeight }),
         ...petalMarks,
-        parts: [
-          { minDensity: DIVIDED_DENSITY, linePathData: dividers },
-          { maxDensity: DIVIDED_DENSITY, detailPathData: dividers },
-        ],
+        parts: [createDividers(dividers, DIVIDED_DENSITY)],
       },
-      { paletteSlot: 'sky', pathData: createCircle({ radius }) },
+      // With other ornaments around it, the disc may be the only open sky.
+      { paletteSlot: 'sky', pathData: createCircle({ radius }), hasWeather: isCrowded },
     ],
   };
   return [placeElement(halo, { x: focus.x, y: focus.y })];

@@ -4,6 +4,7 @@ import { createDots } from '../kit/patterns';
 import { createCircle } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
+import { SLIM_HALO_REACH } from './halo';
 import type { OrnamentContext } from './ornament';
 
 const CHARM_CLEARANCE = 62;
@@ -16,9 +17,9 @@ const MIN_LENGTH = 70;
 
 const BEAD_SHAPES = [createCircle({ radius: 16 }), 'M0 -26L19 0L0 26L-19 0Z'];
 
-/** Returns the lowest level at which a charm at `x` is clear of the subject. */
-function getLowestCharmY(x: number, { focus }: OrnamentContext): number {
-  const reach = SUBJECT_RADIUS * focus.scale + CHARM_CLEARANCE;
+/** Returns the lowest level at which a charm at `x` is clear of the subject and its halo. */
+function getLowestCharmY(x: number, { focus, bodyAreas }: OrnamentContext): number {
+  const reach = SUBJECT_RADIUS * focus.scale + CHARM_CLEARANCE + (bodyAreas.includes('chest') ? SLIM_HALO_REACH : 0);
   const offset = Math.abs(x - focus.x);
   return offset < reach ? focus.y - Math.sqrt(reach ** 2 - offset ** 2) : Infinity;
 }
@@ -33,7 +34,7 @@ function createPendant(charm: SceneElement, length: number, bead: ScenePart): Sc
     5,
   );
   return {
-    linePathData: `M0 ${-length - 10}V-24`,
+    linePathData: `M0 ${-length - 10}V-40`,
     parts: [
       ...(length > 130 ? [{ paletteSlot: 'ink' as const, pathData: inkBeads }] : []),
       ...(length > 200 ? [placeElement(bead, { y: -146 })] : []),

@@ -1,17 +1,17 @@
 import { createTransform } from '../../../geometry/transform';
-import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
-import { gabledCottage, longCottage } from '../../elements/cottages';
-import { smallBlossom } from '../../elements/flowers';
-import { createFieldLines } from '../../elements/land';
+import { getCountForDensity, getDistanceFromSubject, type Composition, type SceneContext } from '../../composition';
+import { scrollCloud } from '../../elements/clouds';
+import { cottage, tower, townHouse } from '../../elements/cottages';
+import { createTerracedHill } from '../../elements/land';
 import { createOrnateCrescent } from '../../elements/ornateCrescent';
-import { grassTuft, seedHeads } from '../../elements/plants';
 import { compassStar, speck, star, twinkle } from '../../elements/stars';
-import { fir, poplar, roundTree } from '../../elements/trees';
-import { createDashes, offsetPath } from '../../kit/alongPath';
+import { fir, poplar } from '../../elements/trees';
 import { closeBelow, createContour, getContourPoint } from '../../kit/contours';
 import { placeElement, type PathSource, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { REST_MOTIFS } from './restMotifs';
+
+const VILLAGE_SCALE = 0.92;
 
 function createNightSky({ density }: SceneContext): SceneElement {
   return {
@@ -19,86 +19,68 @@ function createNightSky({ density }: SceneContext): SceneElement {
     paletteSlot: 'deep',
     hasWeather: true,
     scatters: [
-      { elements: [star], count: getCountForDensity(density, 2, 8), minScale: 0.66, maxScale: 0.85, maxRotation: 20 },
-      { elements: [twinkle, speck, speck], count: 15, minScale: 0.8, maxScale: 1.1 },
+      { elements: [star], count: getCountForDensity(density, 2, 12), minScale: 0.66, maxScale: 0.9, maxRotation: 20 },
+      { elements: [twinkle, speck, speck], count: 18, minScale: 0.9, maxScale: 1.2 },
     ],
   };
 }
 
-function createMoonWithStar({ random, focus }: SceneContext): ScenePart {
-  const tilt = { rotation: random.getNumber(-30, -14) };
+/** The cloud covers the foot of the moon, where its rim would otherwise graze the hills. */
+function createMoonOnCloud({ random, focus }: SceneContext): ScenePart {
+  const tilt = { y: -12, rotation: random.getNumber(-30, -14) };
   const hook = createTransform(tilt)({ x: 140, y: -186 });
-  const starCentre = { x: hook.x, y: -44 };
+  const starCentre = { x: hook.x, y: -66 };
   const parts = [
     { linePathData: `M${hook.x} ${hook.y}V${starCentre.y}` },
     placeElement(random.pickItem([star, compassStar]), { ...starCentre, scale: 1.45 }),
     placeElement({ ...createOrnateCrescent(random), isSubject: true }, tilt),
+    placeElement(scrollCloud, { x: 14, y: 196, scale: 1, isMirrored: true }),
   ];
   return placeElement({ parts }, focus);
 }
 
-/** Houses and trees stand a little below the ridge, so that its line passes behind them. */
-function createVillage({ random, focus }: SceneContext, ridge: PathSource): ScenePart[] {
-  const [nearTree, farTree] = random.shuffleItems([fir, poplar, roundTree]);
-  const placeOnHill = (element: SceneElement, x: number, scale: number) =>
-    placeElement(element, { x, y: getContourPoint(ridge, x).y + 48, scale });
-  return [
-    { ...placeOnHill(nearTree, 96, 0.95), isOptional: true },
-    { ...placeOnHill(nearTree, 912, 0.85), isOptional: true },
-    { ...placeOnHill(farTree, focus.x > 560 ? 420 : 470, 0.6), isOptional: true, minDensity: 0.3 },
-    placeOnHill(gabledCottage, 290, 0.92),
-    placeOnHill(longCottage, 680, 0.95),
+/** The village climbs both sides of the valley. A building whose roof would reach the moon is left out. */
+function createVillage({ random, focus }: SceneContext, leftRidge: PathSource, rightRidge: PathSource): ScenePart[] {
+  const tree = placeElement(random.pickItem([fir, poplar]), { y: 72, scale: 1.2 });
+  const plots = [
+    { element: tower, ridge: leftRidge, x: 126, height: 290 },
+    { element: townHouse, ridge: leftRidge, x: 208, height: 215 },
+    { element: placeElement(cottage, { isMirrored: true }), ridge: leftRidge, x: 424, height: 175 },
+    { element: tree, ridge: rightRidge, x: 930, height: 215 },
+    { element: { ...townHouse, minDensity: 0.2 }, ridge: rightRidge, x: 816, height: 215 },
+    { element: cottage, ridge: rightRidge, x: 684, height: 175 },
   ];
+  return plots.flatMap(({ element, ridge, x, height }) => {
+    const { y } = getContourPoint(ridge, x);
+    const isClearOfMoon = getDistanceFromSubject({ x, y: y - height * VILLAGE_SCALE }, focus) > 0;
+    return isClearOfMoon ? placeElement({ ...element, isOptional: true }, { x, y, scale: VILLAGE_SCALE }) : [];
+  });
 }
 
 export const crescentVillage: Composition = {
   id: 'rest-crescent-village',
   motifs: REST_MOTIFS,
   createLayout: (context) => {
-    const { random, density, focus } = context;
-    const horizonY = 500 + 0.36 * focus.y;
-    const farRidge = createContour(context, { y: horizonY, amplitude: 42 });
-    const villageRidge = createContour(context, { y: 790, amplitude: 16, wavelength: 900 });
-    const meadowRidge = createContour(context, { y: 895, amplitude: 16, wavelength: 800 });
+    const { random, density, frame } = context;
+    const valleyY = Math.min(915, frame.bottom - 55);
+    const farRidge = createContour(context, { y: valleyY - 130, amplitude: 30, wavelength: 560 });
+    const leftRidge = createContour(context, { y: valleyY, amplitude: 8, slope: 0.2, crestX: 200 });
+    const rightRidge = createContour(context, { y: valleyY + 30, amplitude: 8, slope: -0.26, crestX: 800 });
+    const terraces = {
+      random,
+      terraceCount: getCountForDensity(density, 2, 4),
+      terraceHeight: 62 - 18 * density,
+      fieldWidth: density > 0.5 ? 75 / density ** 2 : undefined,
+    };
 
     return {
       background: createNightSky(context),
-      backdrop: [
-        {
-          accessibilityLabel: 'Far field',
-          paletteSlot: 'sky',
-          pathData: closeBelow(farRidge),
-          linePathData: createFieldLines({
-            top: horizonY,
-            fieldCount: getCountForDensity(density, 1, 11),
-            vanishingX: random.getNumber(300, 700),
-          }),
-        },
-      ],
       scenery: [
-        createMoonWithStar(context),
-        {
-          accessibilityLabel: 'Hill',
-          paletteSlot: 'leaf',
-          pathData: closeBelow(villageRidge),
-          detailPathData: createDashes(offsetPath(villageRidge, 22)),
-        },
-        ...createVillage(context, villageRidge),
-        {
-          accessibilityLabel: 'Meadow',
-          paletteSlot: 'pine',
-          pathData: closeBelow(meadowRidge),
-          scatters: [
-            {
-              elements: [smallBlossom],
-              count: getCountForDensity(density, 0, 7),
-              minScale: 0.76,
-              maxScale: 0.85,
-              clearance: 10,
-            },
-            { elements: [grassTuft, seedHeads], count: 7, clearance: 10 },
-          ],
-        },
+        { accessibilityLabel: 'Far hill', paletteSlot: 'sky', pathData: closeBelow(farRidge) },
+        createMoonOnCloud(context),
+        ...createVillage(context, leftRidge, rightRidge),
+        createTerracedHill(rightRidge, terraces),
+        { ...createTerracedHill(leftRidge, terraces), paletteSlot: 'pine' },
       ],
     };
   },
