@@ -30,7 +30,7 @@ const ORNAMENT_FACTORIES: Record<BodyArea, OrnamentFactory> = {
 };
 
 /** Wide enough to hold a cloud that runs off the page. */
-const BACKGROUND_SHAPE = createRectangle(expandBounds(PAGE_BOUNDS, 90));
+const BACKGROUND_SHAPE = createRectangle(expandBounds(PAGE_BOUNDS, 110));
 
 function removeCoveredOptionalParts(layers: Layer[], ornamentLayers: Layer[]): Layer[] {
   const coveredParts = layers

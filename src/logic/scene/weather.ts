@@ -33,7 +33,7 @@ const haze: SceneElement = {
 /** Each kind's weather is a gentle one: anxiety gets slow snow, and anger a clearing breeze. */
 const KIND_WEATHER: Record<FeelingKind, Weather> = {
   calm: {
-    features: { elements: [longCloud], count: 2, ...CLOUD_PLACEMENT },
+    features: { elements: [longCloud], count: 3, ...CLOUD_PLACEMENT },
     accents: { elements: [stillAir], count: 3 },
   },
   joyful: {

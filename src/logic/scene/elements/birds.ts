@@ -2,7 +2,7 @@ import { addMirrorImage } from '../kit/paths';
 import { createCircle, createEllipse } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
-/** Faces right with its feet on the origin. 190 long, with 3 regions. */
+/** Faces right with its feet on the origin. 205 long, with 4 regions. */
 export const songbird: SceneElement = {
   accessibilityLabel: 'Songbird',
   linePathData: 'M-4 -28L-2 2M16 -28L18 2',
@@ -12,7 +12,8 @@ export const songbird: SceneElement = {
       name: 'body',
       paletteSlot: 'sky',
       pathData:
-        'M66 -106C60 -138 12 -140 2 -106C-6 -88 -50 -82 -122 -92L-116 -50L-58 -40C-28 -12 66 -6 68 -76Q68 -92 66 -106Z',
+        'M66 -106C60 -138 12 -140 2 -106C-8 -84 -56 -86 -112 -122Q-112 -108 -106 -98L-124 -94C-104 -72 -82 -58 -58 -44C-26 -12 66 -6 68 -76Q68 -92 66 -106Z',
+      detailPathData: 'M-106 -98L-84 -84',
       solidPathData: createCircle({ x: 45, y: -110, radius: 4.5 }),
       parts: [{ name: 'breast', paletteSlot: 'coral', pathData: 'M80 -94C44 -96 22 -80 10 -60L-70 -10H80Z' }],
     },

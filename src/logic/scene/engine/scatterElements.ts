@@ -26,6 +26,8 @@ import type { LayerBuilder } from './LayerBuilder';
 import { PAGE_BOUNDS } from './page';
 
 const DEFAULT_CLEARANCE = 14;
+/** In page units. A copy that left the page by less would seem to graze its edge. */
+const MIN_OVERHANG = 50;
 const MAX_ATTEMPT_COUNT = 60;
 /** After this many copies have found no room, the part is taken to be full. */
 const MAX_MISS_COUNT = 2;
@@ -41,8 +43,9 @@ interface Search {
 }
 
 function isOnPage({ left, top, right, bottom }: Bounds, { canLeavePage = false }: Scatter): boolean {
-  const isWithinSides = left >= PAGE_BOUNDS.left && right <= PAGE_BOUNDS.right;
-  return top >= PAGE_BOUNDS.top && bottom <= PAGE_BOUNDS.bottom && (canLeavePage || isWithinSides);
+  const overhang = Math.max(PAGE_BOUNDS.left - left, right - PAGE_BOUNDS.right);
+  const fitsSideways = overhang <= 0 || (canLeavePage && overhang >= MIN_OVERHANG);
+  return fitsSideways && top >= PAGE_BOUNDS.top && bottom <= PAGE_BOUNDS.bottom;
 }
 
 function isFullyVisible(bounds: Bounds, { containers, frontLayers }: Surroundings): boolean {

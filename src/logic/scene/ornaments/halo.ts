@@ -9,7 +9,7 @@ import type { OrnamentContext } from './ornament';
 /** Heights are measured outwards from the inner disc. */
 const HALO_STYLES: { petalShape: PetalShape; count: number; notchHeight: number; tipHeight: number }[] = [
   { petalShape: 'round', count: 20, notchHeight: 34, tipHeight: 66 },
-  { petalShape: 'pointed', count: 16, notchHeight: 22, tipHeight: 82 },
+  { petalShape: 'pointed', count: 16, notchHeight: 28, tipHeight: 82 },
   { petalShape: 'flame', count: 18, notchHeight: 40, tipHeight: 82 },
 ];
 
@@ -20,7 +20,7 @@ const DISC_MARGIN = 12;
 export const SLIM_HALO_REACH = DISC_MARGIN + SLIM_HALO_STYLE.tipHeight;
 
 /** From this density each petal is a region. */
-const DIVIDED_DENSITY = 0.6;
+const DIVIDED_DENSITY = 0.38;
 
 /** The ornament of the chest: a mandala behind the subject. */
 export function createHalo({ random, focus, bodyAreas }: OrnamentContext): ScenePart[] {
@@ -36,7 +36,12 @@ export function createHalo({ random, focus, bodyAreas }: OrnamentContext): Scene
   });
   const petalMarks = random.getBoolean()
     ? { solidPathData: createDots(getRadialPlacements({ count, radius: radius + 0.58 * tipHeight }), 5) }
-    : { detailPathData: repeatPath('M0 0V-20', getRadialPlacements({ count, radius })) };
+    : {
+        detailPathData: repeatPath(
+          isCrowded ? 'M0 0V-18' : 'M0 0V-34M-15 0L-21 -20M15 0L21 -20',
+          getRadialPlacements({ count, radius }),
+        ),
+      };
 
   const halo: ScenePart = {
     accessibilityLabel: 'Halo',

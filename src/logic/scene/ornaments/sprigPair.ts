@@ -13,12 +13,12 @@ export function createSprigPair({ random, density, frame, motifs, bodyAreas }: O
   const tipY = (bodyAreas.includes('throat') || bodyAreas.includes('chest') ? 610 : 500) - (hasBloom ? 40 : 0);
   const rootY = bodyAreas.includes('stomach') ? frame.bottom - 130 : 880;
   const maxLeafCount = Math.floor((rootY - tipY - (hasBloom ? 90 : 0)) / 48);
-  const leafCount = Math.min(maxLeafCount, getCountForDensity(density, 4, 7));
+  const leafCount = Math.min(maxLeafCount, getCountForDensity(density, hasBloom ? 4 : 5, 7));
 
   const sprig = createSprig({
     stem: `M${frame.left - 10} ${rootY}C${frame.left + 110} ${rootY - 60} ${frame.left / 2 + 100} ${tipY + 150} ${frame.left / 2 + 122} ${tipY}`,
     leaf: random.pickItem(motifs.leaves),
-    leafCount: isPaired ? 2 * Math.max(1, Math.floor(leafCount / 2)) : leafCount,
+    leafCount: isPaired ? 2 * Math.min(hasBloom ? 2 : 3, Math.ceil(leafCount / 2)) : leafCount,
     isPaired,
     bareFraction: 0.24,
     leafScale: bodyAreas.length > 2 ? 0.92 : interpolateNumber(1.12, 1, density),

@@ -61,9 +61,14 @@ export const crescentVillage: Composition = {
   id: 'rest-crescent-village',
   motifs: REST_MOTIFS,
   createLayout: (context) => {
-    const { random, density, frame } = context;
+    const { random, density, frame, focus } = context;
     const valleyY = Math.min(915, frame.bottom - 55);
-    const farRidge = createContour(context, { y: valleyY - 130, amplitude: 30, wavelength: 560 });
+    // The far ridge sinks with the moon, so that the two never graze.
+    const farRidge = createContour(context, {
+      y: Math.max(valleyY - 130, focus.y + 300 * focus.scale),
+      amplitude: 30,
+      wavelength: 560,
+    });
     const leftRidge = createContour(context, { y: valleyY, amplitude: 8, slope: 0.2, crestX: 200 });
     const rightRidge = createContour(context, { y: valleyY + 30, amplitude: 8, slope: -0.26, crestX: 800 });
     const terraces = {
