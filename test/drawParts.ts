@@ -16,3 +16,8 @@ export function drawParts(parts: ScenePart[], { density = 1 } = {}): LineArtBuil
   scatterElements(layers, builder, createRandom(1));
   return buildLineArt(layers);
 }
+
+/** Returns the names of the regions of `drawParts`, by descending area. */
+export function listRegionNames(...parameters: Parameters<typeof drawParts>): string[] {
+  return drawParts(...parameters).lineArt.regions.map(({ name }) => name);
+}

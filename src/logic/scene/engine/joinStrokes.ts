@@ -14,6 +14,8 @@ import type { Stroke } from './visibleInk';
 /** In page units, between centre lines. Two outlines that come closer than this appear to touch. */
 export const MIN_GAP_WIDTH = SEARCH_RADIUS;
 const MIN_FREE_END_LENGTH = 10;
+/** Points this close differ only by rounding error. */
+const SAME_POINT_DISTANCE = 1e-9;
 
 /** Removes the line that ends at `vertex` if it sticks out too little to look intended. */
 export function removeStub(graph: StrokeGraph, vertex: Vertex): void {
@@ -55,7 +57,7 @@ function getEndVertex(edge: Edge, fraction: number): Vertex | null {
  * Returns the nearest edge across a gap from `vertex`. A gap is a local minimum of the distance between two lines;
  * the sides of a wedge are as close, but keep converging until they meet.
  */
-function findGap(graph: StrokeGraph, vertex: Vertex): { edge: Edge; endVertex: Vertex | null } | null {
+function findGap(graph: StrokeGraph, vertex: Vertex): { edge: Edge; nearestPoint: Point } | null {
   let gap = null;
   let gapWidth = MIN_GAP_WIDTH;
   const edges = graph.grid.findNearPoint(vertex);
@@ -67,12 +69,12 @@ function findGap(graph: StrokeGraph, vertex: Vertex): { edge: Edge; endVertex: V
     const fraction = projectOntoSegment(vertex, edge.start, edge.end);
     const nearestPoint = interpolatePoint(edge.start, edge.end, fraction);
     const width = getDistance(vertex, nearestPoint);
-    if (width === 0 || width >= gapWidth || hasEdgeTowards(vertex, nearestPoint)) {
+    if (width < SAME_POINT_DISTANCE || width >= gapWidth || hasEdgeTowards(vertex, nearestPoint)) {
       continue;
     }
     const endVertex = getEndVertex(edge, fraction);
     if (!endVertex || !hasEdgeTowards(endVertex, vertex)) {
-      gap = { edge, endVertex };
+      gap = { edge, nearestPoint };
       gapWidth = width;
     }
   }
@@ -85,7 +87,10 @@ function closeGaps(graph: StrokeGraph, vertex: Vertex): boolean {
   if (!gap) {
     return false;
   }
-  const target = gap.endVertex ?? graph.splitEdge(gap.edge, vertex);
+  const { edge, nearestPoint } = gap;
+  const target =
+    [edge.start, edge.end].find((end) => getDistance(end, nearestPoint) < SAME_POINT_DISTANCE) ??
+    graph.splitEdge(edge, nearestPoint);
   graph.addChord(vertex, target, { stroke: null, startPosition: 0, endPosition: 1 });
   // The bridge is a line too, and may leave a gap of its own.
   closeGapsNear(graph, [vertex]);

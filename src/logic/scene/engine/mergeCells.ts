@@ -14,10 +14,12 @@ import {
 import { closeGapsNear, removeStub } from './joinStrokes';
 import { getLayerName, type Layer } from './layer';
 import type { Repair } from './repair';
-import type { StrokeGraph, Vertex } from './StrokeGraph';
+import { getTotalLength, type StrokeGraph, type Vertex } from './StrokeGraph';
 
 /** Merging can leave a new gap, and bridging that a new sliver. After this many passes, slivers are inked instead. */
 const MAX_MERGING_PASS_COUNT = 2;
+/** In page units. Lines drawn through one point enclose specks that vanish on the output grid. */
+const MAX_SPECK_PERIMETER = 0.3;
 
 function mergeAcrossBorder(cell: Cell, { edges, neighbour }: Border, graph: StrokeGraph, cellMap: CellMap): void {
   edges.forEach((edge) => graph.removeEdge(edge));
@@ -30,8 +32,8 @@ function mergeAcrossBorder(cell: Cell, { edges, neighbour }: Border, graph: Stro
   );
 }
 
-function isSliver({ label, isInk }: Cell): boolean {
-  return !label && !isInk;
+function isSliver({ label, isInk, edges }: Cell): boolean {
+  return !label && !isInk && getTotalLength(edges) > MAX_SPECK_PERIMETER;
 }
 
 /** Removes every sliver and the smallest excess regions. `changedVertices` are the ends of the erased borders. */
@@ -58,11 +60,8 @@ function runPass(
     }
   };
 
-  for (const cell of cellMap.cells.filter(isSliver)) {
-    // A sliver may have gained a label by its turn, through absorbing a smaller one.
-    if (isSliver(cell)) {
-      removeCell(cell, 'mergedSliver');
-    }
+  for (let cell = cellMap.cells.find(isSliver); cell; cell = cellMap.cells.find(isSliver)) {
+    removeCell(cell, 'mergedSliver');
   }
   const cellsByArea = cellMap.cells.filter(({ label }) => label).sort((first, second) => second.area - first.area);
   for (const cell of cellsByArea.slice(MAX_REGION_COUNT).reverse()) {
