@@ -19,30 +19,38 @@ const TRANSFORMED_PACKAGES = [
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
 /** Tests of pure logic and of build tooling, which need no React Native environment. */
-const NODE_TEST_PATTERN = '/(src/(logic|data|theme)|plugins|scripts)/.*\\.test\\.ts$';
+const LOGIC_TEST_PATTERN = '/(src/(logic|data|theme)|plugins|scripts)/.*\\.test\\.ts$';
+
+/** Tests that render the whole app. */
+const SCREEN_TEST_PATTERN = '/(src/(Root|screens/.*|components/.*)|test/acceptance)\\.test\\.ts$';
+
+const reactNativeProject = {
+  preset: 'jest-expo',
+  testEnvironment: '<rootDir>/test/setup/canvasKitEnvironment.js',
+  transformIgnorePatterns,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
+};
 
 module.exports = {
   // With a cold cache, the first render of a route includes transforming every screen.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
+    { displayName: 'logic', testEnvironment: 'node', testRegex: LOGIC_TEST_PATTERN, transformIgnorePatterns },
     {
-      displayName: 'logic',
-      testEnvironment: 'node',
-      testRegex: NODE_TEST_PATTERN,
-      transformIgnorePatterns,
+      ...reactNativeProject,
+      displayName: 'modules',
+      testRegex: '/(src|test|dev)/.*\\.test\\.ts$',
+      testPathIgnorePatterns: ['/node_modules/', LOGIC_TEST_PATTERN, SCREEN_TEST_PATTERN],
     },
     {
-      displayName: 'app',
-      preset: 'jest-expo',
-      testEnvironment: '<rootDir>/test/setup/canvasKitEnvironment.js',
-      testRegex: '/(src|test|dev)/.*\\.test\\.tsx?$',
-      testPathIgnorePatterns: ['/node_modules/', NODE_TEST_PATTERN],
-      transformIgnorePatterns,
-      resolver: 'react-native-worklets/jest/resolver.js',
-      // expo-router's testing library forces Reanimated's mock, which lacks APIs that the bottom sheet calls.
+      ...reactNativeProject,
+      displayName: 'screens',
+      testRegex: SCREEN_TEST_PATTERN,
+      setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeModules.ts'],
+      // expo-router's testing library forces Reanimated's mock, which lacks hooks that the app calls.
       moduleNameMapper: { '^react-native-reanimated/mock$': '<rootDir>/test/setup/actualReanimated.js' },
-      setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
     },
   ],
 };

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getLaunchOptions } from './e2e/support/browser';
+import { getLaunchOptions, PHONE_OPTIONS } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -14,9 +14,6 @@ export default defineConfig({
   use: {
     baseURL: process.env.PREVIEW_URL,
     launchOptions: getLaunchOptions(),
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: 'en-GB',
+    ...PHONE_OPTIONS,
   },
 });

@@ -1,7 +1,20 @@
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const LAUNCH_ARGUMENTS = [
+  // Skia needs WebGL, which SwiftShader provides on a machine without a GPU.
+  '--enable-unsafe-swiftshader',
+  '--disable-gpu-compositing',
+];
+
+export const PHONE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-GB',
+} satisfies BrowserContextOptions;
 
 export function getLaunchOptions(): LaunchOptions {
   const executablePath =
@@ -9,6 +22,5 @@ export function getLaunchOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}; install Chromium or set CHROMIUM_PATH`);
   }
-  // Skia needs WebGL, which SwiftShader provides on a machine without a GPU.
-  return { executablePath, args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing'] };
+  return { executablePath, args: LAUNCH_ARGUMENTS };
 }

@@ -27,16 +27,13 @@ export function useViewport(layout: ViewportLayout) {
   }, [layout, viewport]);
 
   const viewportGesture = useMemo(() => {
-    const pinch = Gesture.Pinch()
-      .withTestId('viewport-pinch')
-      .onChange((event) => {
-        // When a finger lifts, the focal point jumps to the remaining finger.
-        if (event.numberOfPointers >= 2) {
-          viewport.set(zoomViewport(viewport.get(), layout, event.scaleChange, { x: event.focalX, y: event.focalY }));
-        }
-      });
+    const pinch = Gesture.Pinch().onChange((event) => {
+      // When a finger lifts, the focal point jumps to the remaining finger.
+      if (event.numberOfPointers >= 2) {
+        viewport.set(zoomViewport(viewport.get(), layout, event.scaleChange, { x: event.focalX, y: event.focalY }));
+      }
+    });
     const pan = Gesture.Pan()
-      .withTestId('viewport-pan')
       .averageTouches(true)
       .minDistance(TOUCH_SLOP_PT)
       .onChange((event) => {

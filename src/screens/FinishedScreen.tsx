@@ -15,7 +15,9 @@ import { PageSkeleton } from '../components/drawing/PageSkeleton';
 import { SaveFailureBanner } from '../components/drawing/SaveFailureBanner';
 import { ShareSheet } from '../components/drawing/ShareSheet';
 import { ROUTES } from '../hooks/navigation';
+import { useToday } from '../hooks/useCurrentTime';
 import { createThemedStyles } from '../hooks/useTheme';
+import { formatFullDate } from '../logic/journal/dates';
 import { pageColours, spacing } from '../theme/tokens';
 import type { LoadedDrawing } from '../workflows/loadDrawing';
 
@@ -25,7 +27,8 @@ const MIN_LARGE_SENTENCE_CARD_WIDTH = 300;
 
 function FinishedContent({ loadedDrawing }: { loadedDrawing: LoadedDrawing }) {
   const styles = useStyles();
-  const { id, sentence } = loadedDrawing.drawing;
+  const { id, sentence, localDate } = loadedDrawing.drawing;
+  const today = useToday();
   const [isShareOpen, setIsShareOpen] = useState(false);
   const maxCardWidth = useWindowDimensions().height * MAX_CARD_WIDTH_RATIO;
 
@@ -36,16 +39,14 @@ function FinishedContent({ loadedDrawing }: { loadedDrawing: LoadedDrawing }) {
         <Headline text="You made" accentText="this." />
         <Card style={[styles.card, { maxWidth: maxCardWidth }]}>
           <PagePreview loadedDrawing={loadedDrawing} shouldReplay />
-          {sentence !== null && (
-            <AppText
-              variant={maxCardWidth < MIN_LARGE_SENTENCE_CARD_WIDTH ? 'label' : 'heading'}
-              colour="onPastel"
-              isCentred
-              style={styles.sentence}
-            >
-              {sentence}
-            </AppText>
-          )}
+          <AppText
+            variant={maxCardWidth < MIN_LARGE_SENTENCE_CARD_WIDTH ? 'label' : 'heading'}
+            colour="onPastel"
+            isCentred
+            style={styles.sentence}
+          >
+            {sentence ?? formatFullDate(localDate, today)}
+          </AppText>
         </Card>
       </ScreenBody>
       <ScreenFooter>

@@ -54,7 +54,7 @@ export const pageColours = {
   canvasBackground: '#FFFDF9',
   outlineColour: '#2B2230',
   number: '#6F5A6B',
-  numberHighlight: '#E7E0EA',
+  numberHighlight: '#E6E3E3',
 };
 
 /** Stroke widths of a drawing in page units. `outline` equals 2 pt on a page 364 pt wide. */

@@ -14,7 +14,6 @@ import { StepPrompt } from '../common/StepPrompt';
 import { TextField } from '../common/TextField';
 import { FeelingFace } from '../illustrations/FeelingFace';
 
-
 const LIMIT_MESSAGE = 'Three is plenty for one picture. Tap one you chose to make room.';
 
 interface Props extends Pick<CheckInDraft, 'feelings' | 'note'> {

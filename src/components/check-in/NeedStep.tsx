@@ -14,7 +14,6 @@ import { StepPrompt } from '../common/StepPrompt';
 import { WrappingRow } from '../common/WrappingRow';
 import { ThumbnailSvg } from '../illustrations/ThumbnailSvg';
 
-
 interface Props {
   selectedNeed: Need | null;
   onChange: (need: Need) => void;
@@ -62,7 +61,7 @@ export function NeedStep({ selectedNeed, onChange }: Props) {
 
 const useStyles = createThemedStyles((colours) => ({
   card: { gap: 0, padding: 0 },
-  previewArea: { aspectRatio: 1.26, borderBottomWidth: sizes.thinBorderWidth, borderColor: colours.border },
+  previewArea: { aspectRatio: 1.35, borderBottomWidth: sizes.thinBorderWidth, borderColor: colours.border },
   preview: {
     position: 'absolute',
     inset: 0,

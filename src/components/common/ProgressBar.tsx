@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { radii } from '../../theme/tokens';
 
 const TRACK_WIDTH = 200;
+const INITIAL_BAR_WIDTH = 24;
 
 interface Props {
   /** From 0 to 1. */
@@ -14,7 +15,9 @@ interface Props {
 
 export function ProgressBar({ fraction, accessibilityLabel }: Props) {
   const styles = useStyles();
-  const barStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming((fraction - 1) * TRACK_WIDTH) }] }));
+  const barStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming((fraction - 1) * (TRACK_WIDTH - INITIAL_BAR_WIDTH)) }],
+  }));
 
   return (
     <View accessible role="progressbar" aria-label={accessibilityLabel} style={styles.track}>

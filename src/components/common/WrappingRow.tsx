@@ -19,6 +19,7 @@ export function WrappingRow({ children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  column: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.md / 2 },
+  // Just under half, so that rounding cannot wrap the second column.
+  column: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', paddingHorizontal: spacing.md / 2 },
 });

@@ -18,7 +18,6 @@ export function useCanvasGesture(layout: ViewportLayout, onTap: (pagePoint: Poin
 
   const gesture = useMemo(() => {
     const tap = Gesture.Tap()
-      .withTestId('canvas-tap')
       .maxDistance(TOUCH_SLOP_PT)
       .maxDuration(MAX_TAP_DURATION_MS)
       .onTouchesDown((event, stateManager) => {
