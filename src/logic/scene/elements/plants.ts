@@ -33,7 +33,7 @@ export function createSprig(options: SprigOptions): SceneElement {
   const { tip = placeElement(leaf, { scale: leafScale * TIP_LEAF_SCALE }) } = options;
   const { length, getPoint } = measurePath(stem);
   // A flower needs more bare stem below it than a leaf does.
-  const lastFraction = 1 - (options.tip ? 125 : 36) / length;
+  const lastFraction = 1 - (options.tip ? 135 : 50) / length;
   const nodeCount = isPaired ? Math.ceil(leafCount / 2) : leafCount;
   const maxLeafyLength = (nodeCount - 1) * (isPaired ? 2 : 1) * MAX_STEM_LENGTH_PER_LEAF * leafScale;
   const fractions = spreadEvenly(

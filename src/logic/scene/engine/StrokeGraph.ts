@@ -20,25 +20,27 @@ interface EdgeSource {
 }
 
 /** One direction of a chord. The cell that it borders is on its right. */
-export class Edge {
-  readonly stroke: Stroke | null;
-  readonly startPosition: number;
-  readonly endPosition: number;
+export interface Edge extends EdgeSource {
+  start: Vertex;
+  end: Vertex;
   /** The same chord in the other direction. */
-  readonly twin: Edge;
-  isRemoved = false;
+  twin: Edge;
+  isRemoved: boolean;
+}
 
-  constructor(
-    readonly start: Vertex,
-    readonly end: Vertex,
-    { stroke, startPosition, endPosition }: EdgeSource,
-    twin?: Edge,
-  ) {
-    this.stroke = stroke;
-    this.startPosition = startPosition;
-    this.endPosition = endPosition;
-    this.twin = twin ?? new Edge(end, start, { stroke, startPosition: endPosition, endPosition: startPosition }, this);
-  }
+function createEdge(start: Vertex, end: Vertex, { stroke, startPosition, endPosition }: EdgeSource): Edge {
+  // The two directions refer to each other, so the first is completed after the second exists.
+  const edge = { start, end, stroke, startPosition, endPosition, isRemoved: false } as Edge;
+  edge.twin = {
+    start: end,
+    end: start,
+    stroke,
+    startPosition: endPosition,
+    endPosition: startPosition,
+    isRemoved: false,
+    twin: edge,
+  };
+  return edge;
 }
 
 export function getTotalLength(edges: Edge[]): number {
@@ -122,7 +124,7 @@ export class StrokeGraph {
   }
 
   private addEdge(start: Vertex, end: Vertex, source: EdgeSource): void {
-    const edge = new Edge(start, end, source);
+    const edge = createEdge(start, end, source);
     attachEdge(edge);
     attachEdge(edge.twin);
     this.grid.addSegment(edge);

@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import type { Subpath } from '../../geometry/pathData';
 import { getDistance, interpolatePoint } from '../../geometry/point';
 
-import { transferCell, type Cell, type CellMap } from './cells';
+import { transferCell, type CellMap } from './cells';
 import { traceCell } from './regionShapes';
 import type { Edge, StrokeGraph } from './StrokeGraph';
 

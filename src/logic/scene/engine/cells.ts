@@ -89,7 +89,7 @@ export function findCellLabel(cell: Cell, polygon: Polygon): Label | null {
     return null;
   }
   // A coarse search is several times quicker, and settles all but the borderline cells.
-  const precision = Math.max(3, estimateThickness(cell) / 3);
+  const precision = Math.max(5, estimateThickness(cell) / 2);
   let label = findLabel(polygon, { precision });
   if (label.inscribedRadius < MIN_LABEL_RADIUS && label.inscribedRadius + precision >= MIN_LABEL_RADIUS) {
     label = findLabel(polygon, { precision: FINE_LABEL_PRECISION });

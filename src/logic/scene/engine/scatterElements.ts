@@ -42,6 +42,10 @@ interface Search {
   surroundings: Surroundings;
 }
 
+function getBoundsArea({ left, top, right, bottom }: Bounds): number {
+  return (right - left) * (bottom - top);
+}
+
 function isOnPage({ left, top, right, bottom }: Bounds, { canLeavePage = false }: Scatter): boolean {
   const overhang = Math.max(PAGE_BOUNDS.left - left, right - PAGE_BOUNDS.right);
   const fitsSideways = overhang <= 0 || (canLeavePage && overhang >= MIN_OVERHANG);
@@ -91,7 +95,9 @@ export function scatterElements(layers: Layer[], builder: LayerBuilder, random: 
   const usedPoints: Point[] = [];
   const getIsolation = (point: Point) => Math.min(...usedPoints.map((usedPoint) => getDistance(point, usedPoint)));
 
-  for (const { layer, surroundings } of listLayers(layers)) {
+  for (const { layer, surroundings } of listLayers(layers).filter((entry) => entry.layer.scatters.length > 0)) {
+    // Most positions are refused by a large layer, so those are tested first.
+    surroundings.frontLayers.sort((first, second) => getBoundsArea(second.bounds) - getBoundsArea(first.bounds));
     for (const scatter of layer.scatters) {
       let missCount = 0;
       for (let index = 0; index < scatter.count && missCount < MAX_MISS_COUNT; index++) {

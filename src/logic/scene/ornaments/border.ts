@@ -63,7 +63,7 @@ export function createTiledBand(dividerOffsets: number[]): SceneElement {
 
 /** The ornament of the whole body: a patterned band around the page, with a medallion in each corner. */
 export function createBorder({ random, density, motifs }: OrnamentContext): ScenePart[] {
-  const tileCount = getCountForDensity(density, 1, 3);
+  const tileCount = getCountForDensity(density, 1, 4);
   const tileLength = (2 * SIDE_REACH) / tileCount;
   const tileStarts = range(tileCount).map((index) => -SIDE_REACH + index * tileLength);
   const stampOffsets = tileStarts.flatMap((start) =>

@@ -19,8 +19,8 @@ export function createDrift({ random, density, motifs }: OrnamentContext): Scene
   const leaf = placeElement(random.pickItem(motifs.leaves), { y: LEAF_CENTRE_OFFSET });
   const leaves = spreadEvenly(getCountForDensity(density, 4, 5), 0.2, 1).map((fraction, index) => {
     const { x, y, rotation } = getPoint(fraction);
-    const tilt = (index % 2 === 0 ? 1 : -1) * random.getNumber(25, 55);
-    return placeElement(leaf, { x, y, rotation: rotation + tilt, scale: interpolateNumber(1.25, 0.95, fraction) });
+    const tilt = (index % 2 === 0 ? 1 : -1) * random.getNumber(45, 70);
+    return placeElement(leaf, { x, y, rotation: rotation + tilt, scale: interpolateNumber(1.2, 0.88, fraction) });
   });
   return [{ detailPathData: createDashes(trail) }, ...leaves];
 }

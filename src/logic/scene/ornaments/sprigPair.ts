@@ -12,7 +12,7 @@ export function createSprigPair({ random, density, frame, motifs, bodyAreas }: O
   // The sprigs stop short of pendants or a halo above them and start higher up beside a bed.
   const tipY = (bodyAreas.includes('throat') || bodyAreas.includes('chest') ? 610 : 500) - (hasBloom ? 40 : 0);
   const rootY = bodyAreas.includes('stomach') ? frame.bottom - 130 : 880;
-  const maxLeafCount = Math.floor((rootY - tipY - (hasBloom ? 90 : 0)) / 48);
+  const maxLeafCount = Math.round((rootY - tipY - (hasBloom ? 150 : 0)) / 52);
   const leafCount = Math.min(maxLeafCount, getCountForDensity(density, hasBloom ? 4 : 5, 7));
 
   const sprig = createSprig({

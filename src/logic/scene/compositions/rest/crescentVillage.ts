@@ -75,7 +75,7 @@ export const crescentVillage: Composition = {
       random,
       terraceCount: getCountForDensity(density, 2, 4),
       terraceHeight: 62 - 18 * density,
-      fieldWidth: density > 0.5 ? 75 / density ** 2 : undefined,
+      fieldWidth: density > 0.5 ? 64 / density ** 2 : undefined,
     };
 
     return {
