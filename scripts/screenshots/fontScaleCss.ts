@@ -5,7 +5,7 @@ export function createFontScaleCss(fontScale: number): string {
   const rules = Object.entries(typography).map(([variant, { fontSize, lineHeight }]) => {
     const scale = Math.min(fontScale, maxFontScales[variant as TextVariant]);
     const textSelector = `[style*="Nunito"][style*="font-size: ${fontSize}px"]`;
-    const selector = variant === 'body' ? `${textSelector}, input, textarea` : textSelector;
+    const selector = variant === 'input' ? 'input, textarea' : textSelector;
     return `${selector} { font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important; }`;
   });
   return rules.join('\n');

@@ -102,6 +102,7 @@ export const typography = {
   heading: { fontFamily: fontFamilies.extraBold, fontSize: 21, lineHeight: 27 },
   label: { fontFamily: fontFamilies.extraBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
+  input: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
   chip: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.bold, fontSize: 13, lineHeight: 18 },
   compact: { fontFamily: fontFamilies.extraBold, fontSize: 12, lineHeight: 16 },
@@ -116,6 +117,7 @@ export const maxFontScales: Record<TextVariant, number> = {
   heading: 1.7,
   label: 2,
   body: 2,
+  input: 1.4,
   chip: 2,
   caption: 2,
   compact: 1.2,
@@ -132,6 +134,8 @@ export const sizes = {
   buttonEdge: 4,
   borderWidth: 2,
   thinBorderWidth: 1.5,
+  /** Eight touch targets side by side. */
+  minRegularWidth: 352,
   maxContentWidth: 560,
 };
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FEELING_KIND_LABELS, FEELINGS } from '../../data/feelings';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { MAX_NOTE_LENGTH, toggleFeeling, type CheckInDraft } from '../../logic/check-in/draft';
 import { feelingKindColours, radii, spacing } from '../../theme/tokens';
@@ -22,6 +23,7 @@ interface Props extends Pick<CheckInDraft, 'feelings' | 'note'> {
 
 export function FeelingStep({ feelings, note, onChange }: Props) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const [isLimitExceeded, setIsLimitExceeded] = useState(false);
   useAnnouncement(isLimitExceeded ? LIMIT_MESSAGE : null);
 
@@ -37,14 +39,14 @@ export function FeelingStep({ feelings, note, onChange }: Props) {
         <StepPrompt text="How do you" accentText="feel?" subtitle="Choose up to three." />
         <View style={styles.kinds}>
           {FEELING_KINDS.map((kind) => (
-            <View key={kind} style={styles.kindRow}>
-              <View style={styles.kindLabel}>
-                <FeelingFace kind={kind} size={40} />
+            <View key={kind} style={!isNarrow && styles.kindRow}>
+              <View style={isNarrow ? styles.narrowKindLabel : styles.kindLabel}>
+                <FeelingFace kind={kind} size={isNarrow ? 26 : 40} />
                 <AppText role="heading" variant="compact" colour="textMuted">
                   {FEELING_KIND_LABELS[kind]}
                 </AppText>
               </View>
-              <View style={styles.chips}>
+              <View style={[styles.chips, !isNarrow && styles.chipsBesideLabel]}>
                 {FEELINGS.filter((feeling) => feeling.kind === kind).map(({ id, label }) => (
                   <Chip
                     key={id}
@@ -70,7 +72,7 @@ export function FeelingStep({ feelings, note, onChange }: Props) {
         )}
         <TextField
           accessibilityLabel="Note, optional"
-          placeholder="Add a few words (optional)"
+          placeholder="Add a note (optional)"
           icon="create-outline"
           multiline
           maxLength={MAX_NOTE_LENGTH}
@@ -86,7 +88,9 @@ const useStyles = createThemedStyles((colours) => ({
   kinds: { gap: spacing.lg },
   kindRow: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -spacing.sm },
   kindLabel: { alignItems: 'center', width: 58, paddingTop: spacing.xxs, marginBottom: -spacing.xxs },
-  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  narrowKindLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  chipsBesideLabel: { flex: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   chip: { flexGrow: 1 },
   limitNotice: { padding: spacing.sm, borderRadius: radii.iconButton, backgroundColor: colours.surfaceTint },
 }));

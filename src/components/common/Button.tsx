@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     borderWidth: sizes.borderWidth,
     borderRadius: radii.sheet,
   },
-  compactFace: { minHeight: sizes.touchTarget },
+  compactFace: { minWidth: 74, minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   pressedFace: { transform: [{ translateY: sizes.buttonEdge }] },
   label: { flexShrink: 1 },
 });

@@ -45,7 +45,7 @@ export function TextField({ accessibilityLabel, value, onChange, icon, maxLength
         numberOfLines={isExpanded ? undefined : 1}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        maxFontSizeMultiplier={maxFontScales.body}
+        maxFontSizeMultiplier={maxFontScales.input}
         placeholderTextColor={colours.textMuted}
         cursorColor={colours.accent}
         style={[styles.input, isExpanded && styles.expandedInput]}
@@ -76,12 +76,12 @@ const useStyles = createThemedStyles((colours) => ({
   focusedField: { borderColor: colours.accent },
   accessory: { justifyContent: 'center', height: sizes.touchTarget },
   input: {
-    ...typography.body,
+    ...typography.input,
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    paddingTop: (sizes.touchTarget - typography.body.lineHeight) / 2,
-    paddingBottom: (sizes.touchTarget - typography.body.lineHeight) / 2,
+    paddingTop: (sizes.touchTarget - typography.input.lineHeight) / 2,
+    paddingBottom: (sizes.touchTarget - typography.input.lineHeight) / 2,
     color: colours.text,
     textAlignVertical: 'top',
     outlineStyle: 'solid',

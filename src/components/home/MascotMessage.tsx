@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { getDayPeriod } from '../../logic/journal/dates';
 import { sizes, spacing } from '../../theme/tokens';
@@ -23,6 +24,7 @@ interface Props {
 
 export function MascotMessage({ now, hasCheckedInToday }: Props) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.row}>
       <View style={styles.bubbleContainer}>
@@ -33,7 +35,7 @@ export function MascotMessage({ now, hasCheckedInToday }: Props) {
         </Card>
         <View style={styles.pointer} />
       </View>
-      <AnimatedMascot pose="painting" size={118} />
+      <AnimatedMascot pose="painting" size={isNarrow ? 88 : 118} />
     </View>
   );
 }

@@ -1,16 +1,16 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { getColourName } from '../../logic/colour/colourName';
 import { getLegibleTextColour } from '../../logic/colour/textColour';
 import { getSwatchNumber } from '../../logic/drawing/numberedMode';
 import { radii, sizes } from '../../theme/tokens';
-import { PALETTE_SIZE, type HexColour } from '../../types/palette';
+import type { HexColour } from '../../types/palette';
 import { AppText } from '../common/AppText';
 import { Selectable } from '../common/Selectable';
 
-const MIN_SINGLE_ROW_WIDTH = PALETTE_SIZE * sizes.touchTarget;
 const SWATCH_DIAMETER = 38;
 const RING_DIAMETER = 48;
 
@@ -23,7 +23,7 @@ interface Props {
 
 export function SwatchRow({ colours, selectedIndex, isNumbered, onSelect }: Props) {
   const styles = useStyles();
-  const hasTwoRows = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH;
+  const hasTwoRows = useIsNarrowWindow();
 
   return (
     <View
@@ -61,7 +61,7 @@ export function SwatchRow({ colours, selectedIndex, isNumbered, onSelect }: Prop
 
 const useStyles = createThemedStyles((colours) => ({
   container: { flexDirection: 'row', alignSelf: 'center', width: '100%' },
-  singleRow: { minWidth: MIN_SINGLE_ROW_WIDTH },
+  singleRow: { minWidth: sizes.minRegularWidth },
   twoRows: { flexWrap: 'wrap' },
   target: { alignItems: 'center', justifyContent: 'center', height: RING_DIAMETER },
   singleRowTarget: { flex: 1 },

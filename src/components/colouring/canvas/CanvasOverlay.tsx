@@ -43,7 +43,7 @@ export function CanvasOverlay({ viewport, layout, hasFilledRegion }: Props) {
       {isHintVisible && !isZoomed && (
         <View style={styles.hint}>
           <Icon name="color-fill-outline" colour="accent" />
-          <AppText variant="caption" style={styles.hintText}>
+          <AppText variant="compact" style={styles.hintText}>
             Tap a shape to fill it.{'\n'}Pinch to look closer.
           </AppText>
         </View>
