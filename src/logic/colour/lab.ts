@@ -90,6 +90,11 @@ export function convertLabToHex({ lightness, a, b }: Lab): HexColour {
     .toUpperCase();
 }
 
+/** Returns the distance of a colour from grey. */
+export function getChroma({ a, b }: Lab): number {
+  return Math.sqrt(a * a + b * b);
+}
+
 /** Returns the CIE76 colour difference. A value near 2 is just noticeable. */
 export function getDeltaE(first: Lab, second: Lab): number {
   const deltaLightness = first.lightness - second.lightness;

@@ -1,43 +1,26 @@
-import { createLabels, UNASSIGNED_LABEL, type LabelGrid } from './grid';
+import { UNASSIGNED_LABEL, type LabelGrid } from './grid';
+import { findRuns, forEachStackedPair, paintRuns, type Run } from './runs';
 
-/** Consecutive cells of one row with one label, as a node of a union-find forest. */
-interface Run {
-  startIndex: number;
-  endIndex: number;
-  sourceLabel: number;
-  parent: Run | null;
-  /** For a root, the cell count of its component. */
+/** A node of a union-find forest. `area` and `componentLabel` are meaningful only for a root. */
+interface RunNode extends Run {
+  parent: RunNode | null;
   area: number;
   componentLabel: number;
 }
 
-function findRuns(labels: Int32Array): Run[] {
-  const runs: Run[] = [];
-  const cellCount = labels.length;
-  let startIndex = 0;
-  let sourceLabel = labels[0];
-  for (let endIndex = 1; endIndex < cellCount; endIndex++) {
-    if (labels[endIndex] !== sourceLabel) {
-      if (sourceLabel >= 0) {
-        const area = endIndex - startIndex;
-        runs.push({ startIndex, endIndex, sourceLabel, parent: null, area, componentLabel: UNASSIGNED_LABEL });
-      }
-      startIndex = endIndex;
-      sourceLabel = labels[endIndex];
-    }
-  }
-  return runs;
+function createNode({ startIndex, endIndex, label }: Run): RunNode {
+  return { startIndex, endIndex, label, parent: null, area: endIndex - startIndex, componentLabel: UNASSIGNED_LABEL };
 }
 
-function findRoot(run: Run): Run {
-  let root = run;
+function findRoot(node: RunNode): RunNode {
+  let root = node;
   while (root.parent) {
     root = root.parent;
   }
   return root;
 }
 
-function joinRuns(first: Run, second: Run): void {
+function joinNodes(first: RunNode, second: RunNode): void {
   const firstRoot = findRoot(first);
   const secondRoot = findRoot(second);
   if (firstRoot !== secondRoot) {
@@ -48,35 +31,32 @@ function joinRuns(first: Run, second: Run): void {
   }
 }
 
-function joinTouchingRuns(runs: Run[], stride: number): void {
-  let firstAbove = 0;
-  runs.forEach((run) => {
-    while (runs[firstAbove].endIndex <= run.startIndex - stride) {
-      firstAbove++;
-    }
-    for (let above = firstAbove; runs[above].startIndex < run.endIndex - stride; above++) {
-      if (runs[above].sourceLabel === run.sourceLabel) {
-        joinRuns(runs[above], run);
-      }
-    }
-  });
+interface ComponentLimits {
+  minArea?: number;
+  /** Only the largest this many components are kept. */
+  maxCount?: number;
 }
 
-/** Gives each 4-connected area of one label its own label. Areas of under `minArea` cells become unassigned. */
-export function labelComponents({ stride, labels: sourceLabels }: LabelGrid, minArea = 1): LabelGrid {
-  const runs = findRuns(sourceLabels);
-  joinTouchingRuns(runs, stride);
-
-  const labels = createLabels(stride);
-  let labelCount = 0;
-  runs.forEach((run) => {
-    const root = findRoot(run);
-    if (root.area >= minArea) {
-      if (root.componentLabel === UNASSIGNED_LABEL) {
-        root.componentLabel = labelCount++;
-      }
-      labels.fill(root.componentLabel, run.startIndex, run.endIndex);
+/** Gives each 4-connected area of one label its own label, from the largest. Areas outside the limits become unassigned. */
+export function labelComponents(grid: LabelGrid, { minArea = 1, maxCount }: ComponentLimits = {}): LabelGrid {
+  const { stride } = grid;
+  const nodes = findRuns(grid).map(createNode);
+  forEachStackedPair(nodes, stride, (upper, lower) => {
+    if (upper.label === lower.label) {
+      joinNodes(upper, lower);
     }
   });
-  return { stride, labels, labelCount };
+
+  const keptRoots = nodes
+    .filter(({ parent, area }) => parent === null && area >= minArea)
+    .sort((first, second) => second.area - first.area)
+    .slice(0, maxCount);
+  keptRoots.forEach((root, label) => {
+    root.componentLabel = label;
+  });
+  return {
+    stride,
+    labels: paintRuns(nodes, stride, (node) => findRoot(node).componentLabel),
+    labelCount: keptRoots.length,
+  };
 }

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import type { Point } from '../../types/geometry';
 import { PAGE_SIZE } from '../../types/lineArt';
 import { convertPixelsToLab, type LabChannels } from '../colour/lab';
@@ -5,6 +7,7 @@ import { convertPixelsToLab, type LabChannels } from '../colour/lab';
 /** Regions are found on a grid of this many cells a side. A cell is narrower than the outline stroke. */
 export const GRID_SIZE = 256;
 export const PAGE_UNITS_PER_CELL = PAGE_SIZE / GRID_SIZE;
+const DEFAULT_SAMPLE_SPACING_CELLS = 6;
 
 /**
  * A square of cells in row-major order, surrounded by a frame one cell thick. Thanks to the frame, every photo cell
@@ -32,7 +35,7 @@ export function createColourGrid(rgbaPixels: Uint8Array): ColourGrid {
   const stride = size + 2;
   const framedPixels = new Uint8Array(4 * stride * stride);
   for (let row = 0; row < stride; row++) {
-    const sourceRow = Math.min(Math.max(row - 1, 0), size - 1);
+    const sourceRow = clamp(row - 1, 0, size - 1);
     const rowPixels = rgbaPixels.subarray(4 * size * sourceRow, 4 * size * (sourceRow + 1));
     framedPixels.set(rowPixels.subarray(0, 4), 4 * row * stride);
     framedPixels.set(rowPixels, 4 * (row * stride + 1));
@@ -41,17 +44,17 @@ export function createColourGrid(rgbaPixels: Uint8Array): ColourGrid {
   return { stride, ...convertPixelsToLab(framedPixels) };
 }
 
-/** Returns labels with every photo cell unassigned. */
-export function createLabels(stride: number): Int32Array {
+/** Returns the labels of a grid whose photo cells all hold `label`. */
+export function createLabels(stride: number, label = UNASSIGNED_LABEL): Int32Array {
   const labels = new Int32Array(stride * stride).fill(FRAME_LABEL);
   for (let row = 1; row < stride - 1; row++) {
-    labels.fill(UNASSIGNED_LABEL, row * stride + 1, (row + 1) * stride - 1);
+    labels.fill(label, row * stride + 1, (row + 1) * stride - 1);
   }
   return labels;
 }
 
 /** Returns the cell indices of an even lattice over the photo, for statistics that need not read every cell. */
-export function getSampleIndices(stride: number, spacing: number): number[] {
+export function getSampleIndices(stride: number, spacing = DEFAULT_SAMPLE_SPACING_CELLS): number[] {
   const indices: number[] = [];
   const start = Math.ceil(spacing / 2);
   for (let row = start; row < stride - 1; row += spacing) {
@@ -70,4 +73,9 @@ export function getCellCentre(index: number, stride: number): Point {
 /** The inverse of `getCellCentre`: returns the cell that contains `point`. */
 export function getCellIndex({ x, y }: Point, stride: number): number {
   return (Math.floor(y) + 1) * stride + Math.floor(x) + 1;
+}
+
+/** Like `getCellIndex`, for a point that may lie outside the photo. */
+export function getNearestCellIndex({ x, y }: Point, stride: number): number {
+  return getCellIndex({ x: clamp(x, 0, stride - 3), y: clamp(y, 0, stride - 3) }, stride);
 }

@@ -1,17 +1,17 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { delay } from 'es-toolkit';
 
-import { runConversion } from '../../logic/photo/pipeline';
+import { convertPixels } from '../../logic/photo/pipeline';
 import type { ColouringPage } from '../../types/lineArt';
 
-import { readPhotoPixels } from './readPhotoPixels';
+import { readGridPixels } from './readGridPixels';
 
 /** Side length of the square image that `convertPhoto` expects. */
 export const CONVERSION_SIZE_PX = 768;
 
 interface ConversionOptions {
   signal?: AbortSignal;
-  /** Receives rising fractions up to 1. */
+  /** Receives rising fractions from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
 
@@ -23,15 +23,13 @@ export async function convertPhoto(
   image: SkImage,
   { signal, onProgress }: ConversionOptions = {},
 ): Promise<ColouringPage> {
-  await delay(0, { signal });
-  const stages = runConversion(readPhotoPixels(image));
-  for (;;) {
-    await delay(0, { signal });
-    const stage = stages.next();
-    if (stage.done) {
-      onProgress?.(1);
-      return stage.value;
-    }
-    onProgress?.(stage.value);
-  }
+  const endStage = (fraction: number) => {
+    onProgress?.(fraction);
+    return delay(0, { signal });
+  };
+
+  await endStage(0);
+  const page = await convertPixels(readGridPixels(image), endStage);
+  await endStage(1);
+  return page;
 }

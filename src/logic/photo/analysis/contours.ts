@@ -1,0 +1,150 @@
+import { clamp } from 'es-toolkit';
+
+import type { Gradient } from './gradient';
+
+/** A smooth chain of edge cells: a line that someone sketching the photo might draw. */
+export interface Contour {
+  cells: number[];
+  /** Grows with length, and with how far the edge stands out from the texture beside it. */
+  prominence: number;
+}
+
+/** A cell whose gradient is a local maximum across the edge. */
+interface EdgeCell {
+  index: number;
+  /** The index step across the edge. */
+  normalOffset: number;
+  tangentX: number;
+  tangentY: number;
+}
+
+const MIN_EDGE_MAGNITUDE = 3;
+/** tan²(67.5°): past this ratio of squared components, an axis is nearer than a diagonal. */
+const AXIS_RATIO = 5.83;
+const MIN_STEP_COSINE = 0.7;
+const MIN_GAP_COSINE = 0.85;
+/** How quickly the heading follows the tangent of each new cell. */
+const STEERING_RATE = 0.5;
+const MIN_CONTOUR_CELLS = 8;
+const TEXTURE_MAGNITUDE_OFFSET = 2;
+const TEXTURE_RATIO = 0.7;
+const MIN_SUPPORT_PROMINENCE = 2;
+const FULL_SUPPORT_PROMINENCE = 12;
+
+function getNormalOffset(normalX: number, normalY: number, stride: number): number {
+  if (normalX * normalX > AXIS_RATIO * normalY * normalY) {
+    return 1;
+  }
+  if (normalY * normalY > AXIS_RATIO * normalX * normalX) {
+    return stride;
+  }
+  return normalX * normalY > 0 ? stride + 1 : stride - 1;
+}
+
+/** Returns the strongest first, to the nearest whole magnitude. */
+function findEdgeCells({ stride, magnitudes, normalsX, normalsY }: Gradient): EdgeCell[] {
+  const cellsByMagnitude: EdgeCell[][] = [];
+  for (let index = 0; index < stride * stride; index++) {
+    const magnitude = magnitudes[index];
+    if (magnitude >= MIN_EDGE_MAGNITUDE) {
+      const normalX = normalsX[index];
+      const normalY = normalsY[index];
+      const normalOffset = getNormalOffset(normalX, normalY, stride);
+      if (magnitude >= magnitudes[index + normalOffset] && magnitude > magnitudes[index - normalOffset]) {
+        const length = Math.sqrt(normalX * normalX + normalY * normalY);
+        const cells = (cellsByMagnitude[magnitude | 0] ??= []);
+        cells.push({ index, normalOffset, tangentX: -normalY / length, tangentY: normalX / length });
+      }
+    }
+  }
+  return cellsByMagnitude.reverse().flat();
+}
+
+/** Returns, for each of 8 headings clockwise from east, the offsets of three adjacent cells and three beyond a gap. */
+function createSearchOffsets(stride: number): number[][] {
+  const steps = [1, stride + 1, stride, stride - 1, -1, -stride - 1, -stride, 1 - stride];
+  return steps.map((step, heading) => {
+    const adjacentOffsets = [step, steps[(heading + 1) % 8], steps[(heading + 7) % 8]];
+    return adjacentOffsets.concat(adjacentOffsets.map((offset) => step + offset));
+  });
+}
+
+function linkEdgeCells(edgeCells: EdgeCell[], stride: number): EdgeCell[][] {
+  const searchOffsets = createSearchOffsets(stride);
+  const unlinkedCells = new Map<number, EdgeCell>();
+  edgeCells.forEach((cell) => unlinkedCells.set(cell.index, cell));
+
+  const followEdge = (start: EdgeCell, direction: 1 | -1): EdgeCell[] => {
+    const chain: EdgeCell[] = [];
+    let { index, tangentX, tangentY } = start;
+    for (;;) {
+      const offsets =
+        searchOffsets[Math.round((4 * Math.atan2(direction * tangentY, direction * tangentX)) / Math.PI) & 7];
+      let next: EdgeCell | undefined;
+      for (let attempt = 0; attempt < offsets.length && !next; attempt++) {
+        const cell = unlinkedCells.get(index + offsets[attempt]);
+        const minCosine = attempt < offsets.length / 2 ? MIN_STEP_COSINE : MIN_GAP_COSINE;
+        next = cell && cell.tangentX * tangentX + cell.tangentY * tangentY > minCosine ? cell : undefined;
+      }
+      if (!next) {
+        return chain;
+      }
+      chain.push(next);
+      index = next.index;
+      unlinkedCells.delete(index);
+      tangentX += STEERING_RATE * (next.tangentX - tangentX);
+      tangentY += STEERING_RATE * (next.tangentY - tangentY);
+    }
+  };
+
+  const chains: EdgeCell[][] = [];
+  edgeCells.forEach((cell) => {
+    if (unlinkedCells.delete(cell.index)) {
+      chains.push(followEdge(cell, -1).reverse().concat(cell, followEdge(cell, 1)));
+    }
+  });
+  return chains;
+}
+
+/** Compares the edge with its quieter side, so that the silhouette of a textured object still counts. */
+function measureProminence(chain: EdgeCell[], magnitudes: Float32Array): number {
+  const getTexture = (index: number, offset: number) =>
+    ((magnitudes[index + 3 * offset] ?? 0) + (magnitudes[index + 5 * offset] ?? 0)) / 2;
+  let edgeSum = 0;
+  let textureSum = 0;
+  chain.forEach(({ index, normalOffset }) => {
+    edgeSum += magnitudes[index];
+    textureSum +=
+      TEXTURE_MAGNITUDE_OFFSET + Math.min(getTexture(index, normalOffset), getTexture(index, -normalOffset));
+  });
+  return (edgeSum / textureSum - TEXTURE_RATIO) * Math.sqrt(chain.length);
+}
+
+export function findContours(gradient: Gradient): Contour[] {
+  return linkEdgeCells(findEdgeCells(gradient), gradient.stride)
+    .filter((chain) => chain.length >= MIN_CONTOUR_CELLS)
+    .map((chain) => ({
+      cells: chain.map(({ index }) => index),
+      prominence: measureProminence(chain, gradient.magnitudes),
+    }))
+    .filter(({ prominence }) => prominence > MIN_SUPPORT_PROMINENCE);
+}
+
+/** Returns for each cell, from 0 to 1, how well a contour on or beside it supports a border there. */
+export function mapContourSupport(contours: Contour[], stride: number): Float32Array {
+  const support = new Float32Array(stride * stride);
+  const weakestFirst = [...contours].sort((first, second) => first.prominence - second.prominence);
+  weakestFirst.forEach(({ cells, prominence }) => {
+    const value = clamp(
+      (prominence - MIN_SUPPORT_PROMINENCE) / (FULL_SUPPORT_PROMINENCE - MIN_SUPPORT_PROMINENCE),
+      0,
+      1,
+    );
+    cells.forEach((index) => {
+      support[index - stride] = value;
+      support.fill(value, index - 1, index + 2);
+      support[index + stride] = value;
+    });
+  });
+  return support;
+}

@@ -1,0 +1,60 @@
+import { getBezierPoint, type Bezier } from '../../geometry/bezier';
+import { getPolylineLength } from '../../geometry/polygon';
+import { getCellIndex } from '../grid';
+
+/** The cells where a detail line would double or touch something that is already drawn. */
+export interface BlockedCells {
+  stride: number;
+  isBlocked: Uint8Array;
+}
+
+interface Line {
+  curves: Bezier[];
+}
+
+/** For each row of a disc of radius 3 cells, how far it reaches to either side. */
+const DISC_HALF_WIDTHS_CELLS = [1, 2, 3, 3, 3, 2, 1];
+const CURVE_STEP_CELLS = 2;
+
+export function createBlockedCells(stride: number): BlockedCells {
+  return { stride, isBlocked: new Uint8Array(stride * stride) };
+}
+
+export function blockCells({ isBlocked }: BlockedCells, cells: number[]): void {
+  cells.forEach((index) => {
+    isBlocked[index] = 1;
+  });
+}
+
+export function blockAroundCells({ stride, isBlocked }: BlockedCells, cells: number[]): void {
+  const radius = DISC_HALF_WIDTHS_CELLS.length >> 1;
+  cells.forEach((index) => {
+    for (let row = -radius; row <= radius; row++) {
+      const centre = index + row * stride;
+      const halfWidth = DISC_HALF_WIDTHS_CELLS[row + radius];
+      // `fill` would count a negative index from the end.
+      if (centre >= halfWidth) {
+        isBlocked.fill(1, centre - halfWidth, centre + halfWidth + 1);
+      }
+    }
+  });
+}
+
+function getCellsAlong(lines: Line[], stride: number): number[] {
+  return lines
+    .flatMap(({ curves }) => curves)
+    .flatMap((curve) => {
+      const stepCount = Math.ceil(getPolylineLength(curve) / CURVE_STEP_CELLS);
+      return Array.from({ length: stepCount }, (_, step) =>
+        getCellIndex(getBezierPoint(curve, step / stepCount), stride),
+      );
+    });
+}
+
+export function blockAroundLines(blockedCells: BlockedCells, lines: Line[]): void {
+  blockAroundCells(blockedCells, getCellsAlong(lines, blockedCells.stride));
+}
+
+export function isAnyCellBlocked({ stride, isBlocked }: BlockedCells, lines: Line[]): boolean {
+  return getCellsAlong(lines, stride).some((index) => isBlocked[index]);
+}

@@ -1,0 +1,86 @@
+import { findLabel, type Label } from '../../geometry/labelPoint';
+import { flattenSubpath, type Subpath } from '../../geometry/pathData';
+import {
+  convertRingToPolyline,
+  getPolygonArea,
+  getSignedArea,
+  isPointInPolygon,
+  type Polygon,
+  type Ring,
+} from '../../geometry/polygon';
+import { getCellIndex, GRID_SIZE, PAGE_UNITS_PER_CELL } from '../grid';
+import type { Ink } from '../ink/drawInk';
+import type { CurvedBorder } from '../outlines/fitStroke';
+import { assembleRings } from '../outlines/rings';
+import { mergeIntoNeighbour } from '../regions/merging';
+import { getNodeAt, getSurvivor, getSurvivors, type RegionGraph, type RegionNode } from '../regions/regionGraph';
+
+/** A finished region, in cells. */
+export interface RegionShape extends Label {
+  node: RegionNode;
+  rings: Subpath[];
+  detailLines: Subpath[];
+}
+
+/** In page units. A thinner region is too hard to tap and has no room for its number. */
+export const MIN_INSCRIBED_RADIUS = 10;
+const MIN_AREA_CELLS = 0.001 * GRID_SIZE ** 2;
+
+const FLATTENING_TOLERANCE_CELLS = 0.12;
+/** Allows for flattening, and for rounding the path data. */
+const MIN_RADIUS_CELLS = MIN_INSCRIBED_RADIUS / PAGE_UNITS_PER_CELL + 1.5 * FLATTENING_TOLERANCE_CELLS;
+/** The label point of a large region need not be exact: the precision is this fraction of the root of the area. */
+const LABEL_PRECISION_RATIO = 0.035;
+
+function flattenOutline(subpath: Subpath): Ring {
+  return flattenSubpath(subpath, FLATTENING_TOLERANCE_CELLS);
+}
+
+/**
+ * Outlines each region and places its label clear of all ink. A region without room for a label gives up its detail
+ * lines and, if that is not enough, is merged into a neighbour in `graph`.
+ */
+export function createRegionShapes(graph: RegionGraph, borders: CurvedBorder[], ink: Ink): RegionShape[] {
+  const markRings = ink.solidMarks.map(flattenOutline);
+  // A mark may straddle a border, so it is passed to `findLabel` as a line rather than as a hole.
+  const fixedLines = markRings.map(convertRingToPolyline).concat(ink.featureLines.map(flattenOutline));
+
+  const createShape = (node: RegionNode): RegionShape | null => {
+    const labels = new Set(graph.nodes.flatMap((part, label) => (getSurvivor(part) === node ? [label] : [])));
+    const rings = assembleRings(borders, labels);
+    const polygon: Polygon = rings
+      .map(flattenOutline)
+      .sort((first, second) => getSignedArea(second) - getSignedArea(first));
+    if (getPolygonArea(polygon) < MIN_AREA_CELLS) {
+      return null;
+    }
+    const placeLabel = (lines: Subpath[]): RegionShape | null => {
+      const precision = LABEL_PRECISION_RATIO * Math.sqrt(node.area);
+      const label = findLabel(polygon, { detailLines: fixedLines.concat(lines.map(flattenOutline)), precision });
+      const hasRoom = label.inscribedRadius >= MIN_RADIUS_CELLS && !isPointInPolygon(label.labelPoint, markRings);
+      return hasRoom ? { ...label, node, rings, detailLines: lines } : null;
+    };
+    const ownLines = ink.detailLines.filter(
+      ({ curves }) => getNodeAt(graph, getCellIndex(curves[0][0], graph.stride)) === node,
+    );
+    return placeLabel(ownLines) ?? (ownLines.length > 0 ? placeLabel([]) : null);
+  };
+
+  const shapes = new Map<RegionNode, RegionShape>();
+  const pendingNodes = new Set(getSurvivors(graph).sort((first, second) => first.area - second.area));
+  // A set's iteration includes items added meanwhile, so a neighbour that grows is outlined again.
+  pendingNodes.forEach((node) => {
+    pendingNodes.delete(node);
+    const shape = createShape(node);
+    if (shape) {
+      shapes.set(node, shape);
+      return;
+    }
+    shapes.delete(node);
+    const neighbour = mergeIntoNeighbour(node);
+    if (neighbour) {
+      pendingNodes.add(neighbour);
+    }
+  });
+  return [...shapes.values()];
+}

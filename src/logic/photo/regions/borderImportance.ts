@@ -1,0 +1,74 @@
+import type { PhotoAnalysis } from '../analysis/analysePhoto';
+import { getMaterialDifference, isShadeOf } from '../material';
+
+import { getThickness, type RegionEdge } from './regionGraph';
+
+/** The measurements of a border that both of its values depend on. */
+interface BorderContext {
+  difference: number;
+  salience: number;
+  /** Both sides could be the skin or coat of one subject. */
+  isOnSkin: boolean;
+}
+
+const CONTOUR_WEIGHT = 1.45;
+const MIN_SUPPORT = 0.03;
+const SUPPORT_EXPONENT = 1.5;
+const SKIN_SUPPORT_EXPONENT = 2.6;
+const CONTOUR_AREA_LIMIT_CELLS = 500;
+const CONTOUR_SALIENCE_EXPONENT = 0.4;
+
+const POSTER_WEIGHT = 0.028;
+const SKIN_POSTER_WEIGHT = 0.007;
+const POSTER_AREA_LIMIT_CELLS = 6000;
+const POSTER_AREA_EXPONENT = 0.65;
+const POSTER_SALIENCE_EXPONENT = 0.2;
+/** A border longer than the perimeter of a square of the smaller area is winding, and counts for less. */
+const SQUARE_PERIMETER_RATIO = 4;
+/** Inside regions with this mean gradient, such as fur or grass, a colour difference counts half. */
+const TEXTURE_MAGNITUDE = 6;
+
+/** Regions thinner than this on average are usually highlights, shadows or ragged texture. */
+const FULL_THICKNESS_CELLS = 5;
+
+/** Returns a smooth minimum of the three values. */
+function getEffectiveArea(firstArea: number, secondArea: number, limit: number): number {
+  return 1 / (1 / firstArea + 1 / secondArea + 1 / limit);
+}
+
+/** A border that follows a contour makes the outlines recognisable. */
+function getContourValue(edge: RegionEdge, { difference, salience, isOnSkin }: BorderContext): number {
+  const { first, second, length } = edge;
+  const support = MIN_SUPPORT + (edge.supportSum / length) ** (isOnSkin ? SKIN_SUPPORT_EXPONENT : SUPPORT_EXPONENT);
+  const salientArea = getEffectiveArea(first.salienceSum, second.salienceSum, CONTOUR_AREA_LIMIT_CELLS);
+  const visibility = Math.sqrt(difference + 1) * Math.cbrt((salientArea * edge.gradientSum) / length);
+  return CONTOUR_WEIGHT * support * visibility * salience ** CONTOUR_SALIENCE_EXPONENT;
+}
+
+/** A border between large areas of different colour makes the filled page resemble the photo. */
+function getPosterValue(
+  { first, second, length }: RegionEdge,
+  { difference, salience, isOnSkin }: BorderContext,
+): number {
+  const area = getEffectiveArea(first.area, second.area, POSTER_AREA_LIMIT_CELLS);
+  const directness = Math.min((SQUARE_PERIMETER_RATIO * Math.sqrt(Math.min(first.area, second.area))) / length, 1);
+  const texture = Math.min(first.gradientSum / first.area, second.gradientSum / second.area);
+  const visibility = (difference * area ** POSTER_AREA_EXPONENT) / (1 + texture / TEXTURE_MAGNITUDE);
+  return (
+    (isOnSkin ? SKIN_POSTER_WEIGHT : POSTER_WEIGHT) * directness * visibility * salience ** POSTER_SALIENCE_EXPONENT
+  );
+}
+
+/** Returns how much the page would lose without this border. */
+export function getBorderImportance(edge: RegionEdge, { lightnessGain, subjects }: PhotoAnalysis): number {
+  const { first, second } = edge;
+  const context = {
+    difference: getMaterialDifference(first.colour, second.colour, Math.sqrt(lightnessGain)),
+    salience: Math.max(first.salienceSum / first.area, second.salienceSum / second.area),
+    isOnSkin: subjects.some(
+      ({ skinColour }) => isShadeOf(first.colour, skinColour) && isShadeOf(second.colour, skinColour),
+    ),
+  };
+  const fullness = Math.min(getThickness(first) / FULL_THICKNESS_CELLS, getThickness(second) / FULL_THICKNESS_CELLS, 1);
+  return fullness * fullness * (getContourValue(edge, context) + getPosterValue(edge, context));
+}

@@ -1,0 +1,148 @@
+import { interpolateLab, type Lab } from '../../colour/lab';
+import type { PhotoAnalysis } from '../analysis/analysePhoto';
+import type { LabelGrid } from '../grid';
+import { findRuns, forEachBorderSide, paintRuns, type Run } from '../runs';
+
+/** Areas are in cells, lengths are in cell sides, and each sum is over those cells or sides. */
+export interface RegionNode {
+  area: number;
+  /** Excludes the frame. */
+  perimeter: number;
+  colour: Lab;
+  salienceSum: number;
+  gradientSum: number;
+  edges: Map<RegionNode, RegionEdge>;
+  /** The region keeps its borders however weak they are. */
+  isProtected: boolean;
+  mergedInto: RegionNode | null;
+}
+
+/** The whole border between two regions. */
+export interface RegionEdge {
+  first: RegionNode;
+  second: RegionNode;
+  length: number;
+  gradientSum: number;
+  supportSum: number;
+}
+
+/** A region adjacency graph. Merging changes it in place. */
+export interface RegionGraph {
+  stride: number;
+  /** The original label of each cell. */
+  labels: Int32Array;
+  runs: Run[];
+  /** By original label, including the nodes that have been merged. */
+  nodes: RegionNode[];
+}
+
+function createNode(): RegionNode {
+  const colour = { lightness: 0, a: 0, b: 0 };
+  return {
+    area: 0,
+    perimeter: 0,
+    colour,
+    salienceSum: 0,
+    gradientSum: 0,
+    edges: new Map(),
+    isProtected: false,
+    mergedInto: null,
+  };
+}
+
+/** Means are estimated from one cell in this many, and at least one a run. */
+const SAMPLE_SPACING_CELLS = 6;
+
+function addRun(node: RegionNode, { startIndex, endIndex }: Run, analysis: PhotoAnalysis): void {
+  const { colour } = node;
+  const { lightness, a, b } = analysis.colours;
+  const weight = (endIndex - startIndex) / Math.ceil((endIndex - startIndex) / SAMPLE_SPACING_CELLS);
+  for (let position = startIndex + weight / 2; position < endIndex; position += weight) {
+    const index = position | 0;
+    node.area += weight;
+    node.salienceSum += weight * analysis.getSalience(index);
+    node.gradientSum += weight * analysis.gradientMagnitudes[index];
+    const share = weight / node.area;
+    colour.lightness += share * (lightness[index] - colour.lightness);
+    colour.a += share * (a[index] - colour.a);
+    colour.b += share * (b[index] - colour.b);
+  }
+}
+
+function getOrCreateEdge(first: RegionNode, second: RegionNode): RegionEdge {
+  let edge = first.edges.get(second);
+  if (!edge) {
+    edge = { first, second, length: 0, gradientSum: 0, supportSum: 0 };
+    first.edges.set(second, edge);
+    second.edges.set(first, edge);
+  }
+  return edge;
+}
+
+export function buildRegionGraph(grid: LabelGrid, analysis: PhotoAnalysis): RegionGraph {
+  const { stride, labels, labelCount } = grid;
+  const { gradientMagnitudes, contourSupport } = analysis;
+  const runs = findRuns(grid);
+  const nodes = Array.from({ length: labelCount }, createNode);
+  runs.forEach((run) => addRun(nodes[run.label], run, analysis));
+  forEachBorderSide(runs, stride, (firstCell, secondCell) => {
+    const edge = getOrCreateEdge(nodes[labels[firstCell]], nodes[labels[secondCell]]);
+    edge.length++;
+    edge.first.perimeter++;
+    edge.second.perimeter++;
+    edge.gradientSum += Math.max(gradientMagnitudes[firstCell], gradientMagnitudes[secondCell]);
+    edge.supportSum += Math.max(contourSupport[firstCell], contourSupport[secondCell]);
+  });
+  return { stride, labels, runs, nodes };
+}
+
+/** Merges `source` into its neighbour `target`, and returns the edges that were created or lengthened. */
+export function mergeNode(source: RegionNode, target: RegionNode): RegionEdge[] {
+  source.mergedInto = target;
+  target.area += source.area;
+  target.colour = interpolateLab(target.colour, source.colour, source.area / target.area);
+  target.salienceSum += source.salienceSum;
+  target.gradientSum += source.gradientSum;
+
+  const changedEdges: RegionEdge[] = [];
+  source.edges.forEach(({ length, gradientSum, supportSum }, neighbour) => {
+    neighbour.edges.delete(source);
+    if (neighbour === target) {
+      target.perimeter -= length;
+      return;
+    }
+    const edge = getOrCreateEdge(target, neighbour);
+    edge.length += length;
+    edge.gradientSum += gradientSum;
+    edge.supportSum += supportSum;
+    target.perimeter += length;
+    changedEdges.push(edge);
+  });
+  return changedEdges;
+}
+
+/** Returns the width of a strip with the same area and perimeter, in cells. */
+export function getThickness({ area, perimeter }: RegionNode): number {
+  return (2 * area) / perimeter;
+}
+
+/** Returns the unmerged node that contains `node`. */
+export function getSurvivor(node: RegionNode): RegionNode {
+  return node.mergedInto ? getSurvivor(node.mergedInto) : node;
+}
+
+export function getNodeAt({ labels, nodes }: RegionGraph, cellIndex: number): RegionNode {
+  return getSurvivor(nodes[labels[cellIndex]]);
+}
+
+export function getSurvivors({ nodes }: RegionGraph): RegionNode[] {
+  return nodes.filter(({ mergedInto }) => mergedInto === null);
+}
+
+/** Returns the grid of the merged regions, labelled in the order of `getSurvivors`. */
+export function convertGraphToGrid(graph: RegionGraph): LabelGrid {
+  const { stride, runs, nodes } = graph;
+  const survivors = getSurvivors(graph);
+  const newLabels = nodes.map((node) => survivors.indexOf(getSurvivor(node)));
+  return { stride, labels: paintRuns(runs, stride, ({ label }) => newLabels[label]), labelCount: survivors.length };
+}

@@ -1,0 +1,49 @@
+import { MAX_REGION_COUNT } from '../../../types/lineArt';
+import type { PhotoAnalysis } from '../analysis/analysePhoto';
+import { GRID_SIZE, type LabelGrid } from '../grid';
+import { assertRegionCount } from '../rejection';
+
+import { applyMajorityFilter } from './majorityFilter';
+import { mergeSmallRegions, mergeWeakBorders, type MergeLimits } from './merging';
+import { removeNarrowParts } from './narrowParts';
+import { buildRegionGraph, convertGraphToGrid, getSurvivors, type RegionGraph } from './regionGraph';
+import { findFixedNodes, getInkedCells, paintFixedRegions } from './subjectRegions';
+import { findSeeds, floodFromSeeds } from './watershed';
+
+/** Lenient, because tidying the shapes removes regions too. */
+const DRAFT_LIMITS: MergeLimits = { minImportance: 17, minRegionCount: 32, maxRegionCount: 200 };
+/** `minRegionCount` leaves room for regions that turn out too thin once their outlines are smoothed. */
+const FINAL_LIMITS: MergeLimits = { minImportance: 24, minRegionCount: 14, maxRegionCount: MAX_REGION_COUNT };
+/** A little over 0.1 % of the page, because smoothing shrinks a small region. */
+const MIN_AREA_CELLS = 0.0013 * GRID_SIZE ** 2;
+
+/** Splits the photo into hundreds of pieces along its edges, and merges them into rough regions. */
+export function draftRegions(analysis: PhotoAnalysis): RegionGraph {
+  const seeds = findSeeds(analysis.clusters, analysis.gradientMagnitudes);
+  assertRegionCount(seeds.labelCount);
+
+  const graph = buildRegionGraph(floodFromSeeds(seeds, analysis.gradientMagnitudes), analysis);
+  mergeWeakBorders(graph, analysis, DRAFT_LIMITS);
+  return graph;
+}
+
+/** Rounds ragged borders, removes narrow parts, and clears the areas where faces will be drawn. */
+export function tidyRegions(draft: RegionGraph, analysis: PhotoAnalysis): LabelGrid {
+  const regionColours = getSurvivors(draft).map(({ colour }) => colour);
+  const roundedGrid = applyMajorityFilter(convertGraphToGrid(draft), regionColours, analysis);
+  const inkedCells = analysis.subjects.flatMap((subject) => getInkedCells(subject, draft.stride));
+  const grid = removeNarrowParts(paintFixedRegions(roundedGrid, analysis.subjects), inkedCells);
+  assertRegionCount(grid.labelCount);
+  return grid;
+}
+
+/** Merges tidied regions until all are large and important enough, and there are at most `MAX_REGION_COUNT`. */
+export function selectRegions(grid: LabelGrid, analysis: PhotoAnalysis): LabelGrid {
+  const graph = buildRegionGraph(grid, analysis);
+  for (const node of findFixedNodes(graph, analysis.subjects)) {
+    node.isProtected = true;
+  }
+  mergeSmallRegions(graph, MIN_AREA_CELLS);
+  mergeWeakBorders(graph, analysis, FINAL_LIMITS);
+  return convertGraphToGrid(graph);
+}
