@@ -3,7 +3,7 @@ import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process'
 const PREVIEW_PORT = process.env.PORT ?? '8082';
 
 /** Neither server needs an Expo account or a network. */
-const ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
+const ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 function startExpo(startArguments: string[], stdio: StdioOptions): ChildProcess {
   const cliPath = require.resolve('expo/bin/cli');

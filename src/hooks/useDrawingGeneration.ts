@@ -19,6 +19,7 @@ export function useDrawingGeneration() {
   const { data: checkIn } = useQuery({
     queryKey: ['pendingCheckIn'],
     queryFn: () => getPendingCheckIn(runtime),
+    placeholderData: runtime.pendingInputs.getState().checkIn,
     gcTime: 0,
   });
   const {

@@ -15,7 +15,7 @@ export function CheckInScreen() {
   const step = CHECK_IN_STEPS[stepIndex];
 
   return (
-    <Screen>
+    <Screen avoidsKeyboard>
       <ScreenHeader backAction={step === 'feeling' ? 'close' : 'back'} />
       <StepTransition key={step} direction={form.stepDirection}>
         {step === 'feeling' && <FeelingStep feelings={draft.feelings} note={draft.note} onChange={updateDraft} />}

@@ -12,11 +12,19 @@ interface Props {
   /** A tab bar or toolbar, which provides the bottom inset itself. */
   hasBottomBar?: boolean;
   isFullWidth?: boolean;
+  avoidsKeyboard?: boolean;
   /** Covers the screen, and hides `children` from screen readers. */
   sheet?: ReactNode;
 }
 
-export function Screen({ children, gradient, hasBottomBar = false, isFullWidth = false, sheet }: Props) {
+export function Screen({
+  children,
+  gradient,
+  hasBottomBar = false,
+  isFullWidth = false,
+  avoidsKeyboard = false,
+  sheet,
+}: Props) {
   const styles = useStyles();
   const { background, gradientEnd, gradientGlow } = useThemeColours();
   const insets = useSafeAreaInsets();
@@ -30,7 +38,12 @@ export function Screen({ children, gradient, hasBottomBar = false, isFullWidth =
           style={StyleSheet.absoluteFill}
         />
       )}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={spacing.md - bottomPadding} style={styles.fill}>
+      <KeyboardAvoidingView
+        enabled={avoidsKeyboard}
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - bottomPadding}
+        style={styles.fill}
+      >
         <View
           aria-hidden={Boolean(sheet)}
           style={[
