@@ -37,7 +37,10 @@ interface ComponentLimits {
   maxCount?: number;
 }
 
-/** Gives each 4-connected area of one label its own label, from the largest. Areas outside the limits become unassigned. */
+/**
+ * Gives each 4-connected area of one label its own label, from the largest. Areas outside the limits become
+ * unassigned.
+ */
 export function labelComponents(grid: LabelGrid, { minArea = 1, maxCount }: ComponentLimits = {}): LabelGrid {
   const { stride } = grid;
   const nodes = findRuns(grid).map(createNode);

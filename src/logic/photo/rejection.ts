@@ -1,7 +1,7 @@
 export type RejectionReason = 'too_dark' | 'low_contrast' | 'too_small' | 'too_few_regions';
 
 export const MIN_CROP_SIDE_PX = 128;
-export const MIN_PHOTO_REGION_COUNT = 10;
+const MIN_PHOTO_REGION_COUNT = 10;
 
 /** The photo is readable but cannot give a usable page. Another crop or another photo may. */
 export class PhotoRejectedError extends Error {

@@ -1,8 +1,9 @@
-import { findSubjects, type Subject } from '../faces/subjects';
+import type { Lab } from '../../colour/lab';
+import { findSubjects, measureSkinColour, type Subject } from '../faces/subjects';
 import type { ColourGrid, LabelGrid } from '../grid';
 
 import { findContours, mapContourSupport, type Contour } from './contours';
-import { assertUsableExposure, getLightnessGain, measureExposure } from './exposure';
+import { assertUsableExposure, brightenColours, getLightnessGain, measureExposure } from './exposure';
 import { measureGradient } from './gradient';
 import { posteriseColours } from './posterise';
 import { createSalienceEstimator } from './salience';
@@ -17,6 +18,8 @@ export interface PhotoAnalysis {
   contourSupport: Float32Array;
   getSalience: (cellIndex: number) => number;
   subjects: Subject[];
+  /** The colour of each subject's skin or coat. */
+  skinColours: Lab[];
 }
 
 /** Throws `PhotoRejectedError` for a photo that is too dark or too low in contrast. */
@@ -28,6 +31,7 @@ export function analysePhoto(colours: ColourGrid): PhotoAnalysis {
   const gradient = measureGradient(colours, lightnessGain);
   const contours = findContours(gradient);
   const clusters = posteriseColours(colours);
+  const subjects = findSubjects(brightenColours(colours, exposure));
   return {
     colours,
     lightnessGain,
@@ -36,6 +40,7 @@ export function analysePhoto(colours: ColourGrid): PhotoAnalysis {
     contours,
     contourSupport: mapContourSupport(contours, colours.stride),
     getSalience: createSalienceEstimator(clusters),
-    subjects: findSubjects(colours),
+    subjects,
+    skinColours: subjects.map(({ face }) => measureSkinColour(face, colours)),
   };
 }

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { scoreCue } from '../cues';
 
 import type { Gradient } from './gradient';
 
@@ -18,7 +18,7 @@ interface EdgeCell {
   tangentY: number;
 }
 
-const MIN_EDGE_MAGNITUDE = 3;
+const MIN_EDGE_MAGNITUDE = 2.4;
 /** tan²(67.5°): past this ratio of squared components, an axis is nearer than a diagonal. */
 const AXIS_RATIO = 5.83;
 const MIN_STEP_COSINE = 0.7;
@@ -26,10 +26,9 @@ const MIN_GAP_COSINE = 0.85;
 /** How quickly the heading follows the tangent of each new cell. */
 const STEERING_RATE = 0.5;
 const MIN_CONTOUR_CELLS = 8;
-const TEXTURE_MAGNITUDE_OFFSET = 2;
+const TEXTURE_MAGNITUDE_OFFSET = 1.6;
 const TEXTURE_RATIO = 0.7;
-const MIN_SUPPORT_PROMINENCE = 2;
-const FULL_SUPPORT_PROMINENCE = 12;
+const SUPPORT_PROMINENCE = { worst: 2, best: 12 };
 
 function getNormalOffset(normalX: number, normalY: number, stride: number): number {
   if (normalX * normalX > AXIS_RATIO * normalY * normalY) {
@@ -127,7 +126,7 @@ export function findContours(gradient: Gradient): Contour[] {
       cells: chain.map(({ index }) => index),
       prominence: measureProminence(chain, gradient.magnitudes),
     }))
-    .filter(({ prominence }) => prominence > MIN_SUPPORT_PROMINENCE);
+    .filter(({ prominence }) => prominence > SUPPORT_PROMINENCE.worst);
 }
 
 /** Returns for each cell, from 0 to 1, how well a contour on or beside it supports a border there. */
@@ -135,11 +134,7 @@ export function mapContourSupport(contours: Contour[], stride: number): Float32A
   const support = new Float32Array(stride * stride);
   const weakestFirst = [...contours].sort((first, second) => first.prominence - second.prominence);
   weakestFirst.forEach(({ cells, prominence }) => {
-    const value = clamp(
-      (prominence - MIN_SUPPORT_PROMINENCE) / (FULL_SUPPORT_PROMINENCE - MIN_SUPPORT_PROMINENCE),
-      0,
-      1,
-    );
+    const value = scoreCue(prominence, SUPPORT_PROMINENCE);
     cells.forEach((index) => {
       support[index - stride] = value;
       support.fill(value, index - 1, index + 2);

@@ -21,6 +21,7 @@ const MIN_COLOUR_SPREAD = 4;
 const MIN_EDGE_CONTRAST = 4;
 const TYPICAL_LIGHTNESS_RANGE = 62;
 const MAX_LIGHTNESS_GAIN = 6;
+const WELL_LIT_HIGHLIGHT_LIGHTNESS = 75;
 
 function getPercentiles(values: number[], percentiles: number[]): number[] {
   const sortedValues = new Float32Array(values).sort();
@@ -61,4 +62,14 @@ export function assertUsableExposure({ highlightLightness, colourSpread, edgeCon
 /** Returns the factor that stretches the lightness of a pale or dim photo. Stretching colour would only add noise. */
 export function getLightnessGain({ shadowLightness, highlightLightness }: Exposure): number {
   return clamp(TYPICAL_LIGHTNESS_RANGE / (highlightLightness - shadowLightness), 1, MAX_LIGHTNESS_GAIN);
+}
+
+/** Returns a dim photo as it would look in good light, and any other photo as it is. */
+export function brightenColours(grid: ColourGrid, { highlightLightness }: Exposure): ColourGrid {
+  const gain = WELL_LIT_HIGHLIGHT_LIGHTNESS / highlightLightness;
+  if (gain <= 1) {
+    return grid;
+  }
+  const [lightness, a, b] = [grid.lightness, grid.a, grid.b].map((channel) => channel.map((value) => gain * value));
+  return { stride: grid.stride, lightness, a, b };
 }

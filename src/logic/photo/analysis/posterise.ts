@@ -17,7 +17,8 @@ export function posteriseColours(grid: ColourGrid): LabelGrid {
   const centres = findColourClusters(samples, { clusterCount: CLUSTER_COUNT, iterationCount: 2 });
 
   const labels = createLabels(stride);
-  // Colours in one 2 × 4 × 4 bin of CIELAB space share a search. A bin holds its cluster index plus 1, or 0 until then.
+  // Colours in one 2 × 4 × 4 bin of CIELAB space share a search.
+  // A bin holds its cluster index plus 1, or 0 until it has been searched.
   const clusterByBin = new Uint8Array(BIN_COUNT);
   for (let row = 1; row < stride - 1; row++) {
     const endIndex = (row + 1) * stride - 1;

@@ -13,7 +13,7 @@ const MUZZLE: Ellipse = { x: 0, y: 0.8, radiusX: 0.9, radiusY: 0.32 };
 const MIN_NOSE_RADIUS = 0.14;
 const MAX_NOSE_RADIUS = 0.4;
 const MAX_EYE_OFFSET = 0.2;
-const MIN_EYE_RADIUS = 0.07;
+const MIN_EYE_RADIUS = 0.075;
 const DEFAULT_EYE_RADIUS = 0.12;
 const MAX_EYE_RADIUS = 0.2;
 

@@ -45,7 +45,10 @@ function traceDarkestLoop(
   };
 }
 
-/** Returns the dark rim of the eye around each pupil, in cells. Eyes that are dark throughout, as a dog's are, have none. */
+/**
+ * Returns the dark rim of the eye around each pupil, in cells. Eyes that are dark throughout, as a dog's are,
+ * have none.
+ */
 export function traceIrises(pupils: Ellipse[], coatColour: Lab, colours: ColourGrid): Ring[] {
   if (pupils.some(({ radiusY }) => radiusY < MIN_PUPIL_RADIUS_CELLS)) {
     return [];

@@ -1,9 +1,10 @@
-import { clamp, range, uniqWith } from 'es-toolkit';
+import { range, uniqWith } from 'es-toolkit';
 
 import type { Point } from '../../../types/geometry';
 import { getDistance, getPolarPoint } from '../../geometry/point';
+import { scoreCue } from '../cues';
 import { getMeanRadius, type Ellipse } from '../ellipse';
-import type { ColourGrid } from '../grid';
+import { getCellIndex, type ColourGrid } from '../grid';
 import { getBoxMean, sampleBoxMeans, type SummedAreaTable } from '../summedArea';
 
 /** A dark, roughly elliptical area with a lighter surround, in cells. */
@@ -14,12 +15,13 @@ export interface DarkSpot extends Ellipse {
 
 const SEARCH_RADII_CELLS = [2, 4, 8];
 const MAX_SPOT_LIGHTNESS = 32;
-const SURROUND_DISTANCE_RADII = 2.6;
+const SURROUND_DISTANCE_RADII = 2.4;
 const MIN_SURROUND_CONTRAST = 8;
 const MAX_CANDIDATES_PER_RADIUS = 8;
 const LIGHTNESS_OFFSET = 4;
-/** An edge counts in full from this relative contrast, so that one very strong side cannot stand in for the others. */
-const FULL_EDGE_CONTRAST = 0.5;
+/** The relative contrast is capped, so that one very strong side cannot stand in for the others. */
+const EDGE_CONTRAST = { worst: 0, best: 0.5 };
+const EDGE_BLUR_RADII = 0.125;
 const MIN_ENCLOSURE = 0.62;
 const MIN_RADIUS_CELLS = 2;
 const MAX_RADIUS_CELLS = 20;
@@ -63,7 +65,7 @@ function findCentres(lightness: SummedAreaTable, radius: number): Point[] {
 
 /** Returns the third darkest of eight directions: a pupil may touch both eyelids. */
 function measureSurround(lightness: SummedAreaTable, { x, y }: Point, radius: number): number {
-  const distance = SURROUND_DISTANCE_RADII * radius;
+  const distance = SURROUND_DISTANCE_RADII * radius + 1;
   const values = SURROUND_DIRECTIONS.map((direction) =>
     getBoxMean(lightness, { x: x + distance * direction.x, y: y + distance * direction.y }, 1),
   );
@@ -73,7 +75,7 @@ function measureSurround(lightness: SummedAreaTable, { x, y }: Point, radius: nu
 function measureEnclosure({ stride, lightness }: ColourGrid, { x, y, radiusX, radiusY }: Ellipse): number {
   const minRadius = Math.min(radiusX, radiusY);
   const maxRadius = Math.max(radiusX, radiusY);
-  const margin = 1 + minRadius / 8;
+  const margin = 1 + EDGE_BLUR_RADII * minRadius;
   const isInPhoto = Math.min(x, y, stride - 2 - x, stride - 2 - y) > maxRadius + margin;
   if (
     !isInPhoto ||
@@ -82,17 +84,14 @@ function measureEnclosure({ stride, lightness }: ColourGrid, { x, y, radiusX, ra
   ) {
     return 0;
   }
+  const getLightness = (direction: Point, offset: number) =>
+    lightness[
+      getCellIndex({ x: x + (radiusX + offset) * direction.x, y: y + (radiusY + offset) * direction.y }, stride)
+    ];
   let sum = 0;
   DIRECTIONS.forEach((direction) => {
-    const inside =
-      lightness[
-        ((y + 1 + (radiusY - margin) * direction.y) | 0) * stride + ((x + 1 + (radiusX - margin) * direction.x) | 0)
-      ];
-    const outside =
-      lightness[
-        ((y + 1 + (radiusY + margin) * direction.y) | 0) * stride + ((x + 1 + (radiusX + margin) * direction.x) | 0)
-      ];
-    sum += clamp((outside - inside) / (outside + LIGHTNESS_OFFSET) / FULL_EDGE_CONTRAST, 0, 1);
+    const outside = getLightness(direction, margin);
+    sum += scoreCue((outside - getLightness(direction, -margin)) / (outside + LIGHTNESS_OFFSET), EDGE_CONTRAST);
   });
   return sum / DIRECTION_COUNT;
 }

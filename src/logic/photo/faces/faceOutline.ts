@@ -59,7 +59,10 @@ function getRayCosts(points: Point[], rayColours: Lab[], skin: Lab): number[] {
   });
 }
 
-/** Returns the hairline and jaw, in cells: a smooth loop that follows edges where there are any and an oval elsewhere. */
+/**
+ * Returns the hairline and jaw, in cells: a smooth loop that follows edges where there are any and an oval
+ * elsewhere.
+ */
 export function traceFaceOutline(face: Face, skinColour: Lab, colours: ColourGrid): Ring {
   const rays = range(RAY_COUNT).map((ray) => {
     const angle = (2 * Math.PI * ray) / RAY_COUNT;

@@ -59,7 +59,10 @@ function getCentroid(samples: { point: Point; weight: number }[]): Point {
   };
 }
 
-/** One match may sit on the corner of an eye. This averages the similar matches, then shifts to the centre of detail. */
+/**
+ * One match may sit on the corner of an eye. This averages the similar matches, then shifts to the centre of
+ * detail.
+ */
 function refineFace(face: Face, matches: FaceMatch[], detail: SummedAreaTable): Face {
   const eyeDistance = getEyeDistance(face);
   const similarMatches = matches.filter((match) => haveSameEyes(face, match.face));

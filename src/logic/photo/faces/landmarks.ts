@@ -36,7 +36,8 @@ const CHEEK_Y = 0.45;
 const MIN_TEETH_TO_CHEEK_TONE = 0.86;
 /** On a narrower mouth, a light band is more likely the shine of the lower lip. */
 const MIN_OPEN_MOUTH_HALF_WIDTH = 0.37;
-const MIN_OPPOSITE_LIP_FRACTION = 0.07;
+/** Measured at the middle of the lip, because its ends lie on the other lip. */
+const MIN_LIP_STRENGTH = 0.02;
 
 function getMeanTone({ tones }: FacePatch, { x, y }: Point): number {
   return meanBy(PROBE_OFFSETS, (offset) => tones[getPatchIndex(x + offset.x, y + offset.y)]);
@@ -70,7 +71,7 @@ function findOppositeLip(patch: FacePatch, mouth: FittedArc, nose: Arc): Arc | n
     measureArc(patch, { ...mouth, y: mouth.y + opening, rise: mouth.rise + opening }),
   )
     .filter(({ y, rise }) => y >= nose.y + MIN_NOSE_TO_UPPER_LIP && rise >= MIN_UPPER_LIP_RISE)
-    .filter((lip) => lip.strength >= MIN_OPPOSITE_LIP_FRACTION * mouth.strength && showsTeeth(lip));
+    .filter((lip) => patch.lineStrengths[getPatchIndex(lip.x, lip.y)] >= MIN_LIP_STRENGTH && showsTeeth(lip));
   return maxBy(lips, ({ strength }) => strength) ?? null;
 }
 

@@ -18,7 +18,6 @@ import { hasSmoothSkin, isPerson, measureSymmetry } from './verification';
 export interface Person {
   kind: 'person';
   face: Face;
-  skinColour: Lab;
   landmarks: Landmarks;
   /** In cells. */
   outline: Ring;
@@ -27,8 +26,6 @@ export interface Person {
 export interface Animal {
   kind: 'animal';
   face: Face;
-  /** Of the coat. */
-  skinColour: Lab;
   /** These three are in cells. `eyes` are the pupils where there are `irises`. */
   eyes: Ellipse[];
   irises: Ring[];
@@ -48,7 +45,7 @@ const MIN_ANIMAL_SYMMETRY = 0.5;
 /** Of irises, a nose and symmetry. */
 const MIN_ANIMAL_SIGN_COUNT = 2;
 
-function measureSkinColour(face: Face, colours: ColourGrid): Lab {
+export function measureSkinColour(face: Face, colours: ColourGrid): Lab {
   const cells = SKIN_POINTS.map(({ x, y }) =>
     getNearestCellIndex(convertFromFaceCoordinates(face, x, y), colours.stride),
   );
@@ -63,7 +60,6 @@ function createAnimal(face: Face, colours: ColourGrid, spots: DarkSpot[]): Anima
   return {
     kind: 'animal',
     face,
-    skinColour,
     eyes,
     irises: traceIrises(eyes, skinColour, colours),
     nose: nose && { ...nose, isDark: nose === darkNose },
@@ -82,7 +78,7 @@ function identifyPerson(match: FaceMatch, patch: FacePatch, colours: ColourGrid)
   const skinColour = measureSkinColour(face, colours);
   const landmarks = findLandmarks(patch);
   return isPerson(match, landmarks, skinColour)
-    ? { kind: 'person', face, skinColour, landmarks, outline: traceFaceOutline(face, skinColour, colours) }
+    ? { kind: 'person', face, landmarks, outline: traceFaceOutline(face, skinColour, colours) }
     : null;
 }
 

@@ -8,8 +8,8 @@ import { fitPolyline } from '../outlines/fitPolyline';
 import { blockAroundCells, type BlockedCells } from './blockedCells';
 
 const MAX_LINE_COUNT = 45;
-const MIN_LINE_CELLS = 12;
-const MIN_LINE_SCORE = 2.6;
+const MIN_LINE_CELLS = 11;
+const MIN_LINE_SCORE = 2.4;
 const FIT_TOLERANCE_CELLS = 1;
 
 function findLongestFreeStretch(cells: number[], { isBlocked }: BlockedCells): number[] {

@@ -2,11 +2,11 @@ import type { Subpath } from '../../geometry/pathData';
 import type { PhotoAnalysis } from '../analysis/analysePhoto';
 import { createCircle, getCellsInEllipse } from '../ellipse';
 import { convertFromFaceCoordinates, getEyeDistance } from '../faces/face';
-import type { Animal } from '../faces/subjects';
+import type { Animal, Subject } from '../faces/subjects';
 import type { CurvedBorder } from '../outlines/fitStroke';
 import { getFixedRegions } from '../regions/subjectRegions';
 
-import { blockAroundLines, blockCells, createBlockedCells } from './blockedCells';
+import { blockAroundLines, blockCells, createBlockedCells, type BlockedCells } from './blockedCells';
 import { traceDetailLines } from './detailLines';
 import { drawAnimal, drawAnimalMouth } from './drawAnimal';
 import { drawPerson } from './drawPerson';
@@ -28,21 +28,31 @@ function getFeatureCells({ face }: Animal, stride: number): number[] {
   return getCellsInEllipse(createCircle(centre, FEATURE_AREA.radius * getEyeDistance(face)), stride);
 }
 
-export function drawInk(borders: CurvedBorder[], { colours, contours, subjects, getSalience }: PhotoAnalysis): Ink {
-  const blockedCells = createBlockedCells(colours.stride);
+function blockFaces(blockedCells: BlockedCells, subjects: Subject[]): void {
+  const { stride } = blockedCells;
+  getFixedRegions(subjects, stride).forEach((cells) => blockCells(blockedCells, cells));
+  for (const subject of subjects) {
+    if (subject.kind === 'animal' && subject.irises.length === 0) {
+      blockCells(blockedCells, getFeatureCells(subject, stride));
+    }
+  }
+}
+
+/** Draws faces, then detail lines. Each keeps clear of the borders and of whatever came before it. */
+export function drawInk(borders: CurvedBorder[], analysis: PhotoAnalysis): Ink {
+  const { subjects, getSalience } = analysis;
+  const blockedCells = createBlockedCells(analysis.colours.stride);
   blockAroundLines(blockedCells, borders);
 
   const solidMarks = subjects.flatMap((subject) =>
     subject.kind === 'person' ? drawPerson(subject) : drawAnimal(subject),
   );
-  const animals = subjects.filter((subject) => subject.kind === 'animal');
-  const featureLines = animals.flatMap((animal) => drawAnimalMouth(animal, blockedCells));
+  const featureLines = subjects.flatMap((subject) =>
+    subject.kind === 'animal' ? drawAnimalMouth(subject, blockedCells) : [],
+  );
   blockAroundLines(blockedCells, solidMarks.concat(featureLines));
-  getFixedRegions(subjects, colours.stride)
-    .concat(
-      animals.filter(({ irises }) => irises.length === 0).map((animal) => getFeatureCells(animal, colours.stride)),
-    )
-    .forEach((cells) => blockCells(blockedCells, cells));
+  blockFaces(blockedCells, subjects);
 
-  return { solidMarks, featureLines, detailLines: traceDetailLines(contours, blockedCells, getSalience) };
+  const detailLines = traceDetailLines(analysis.contours, blockedCells, getSalience);
+  return { solidMarks, featureLines, detailLines };
 }

@@ -18,7 +18,10 @@ export function getTurnCosine(previous: Point, vertex: Point, next: Point): numb
   return lengthProduct === 0 ? -1 : (inX * outX + inY * outY) / lengthProduct;
 }
 
-/** Returns the indices, in order, at which a line of points about one cell apart turns sharply. Its ends are excluded. */
+/**
+ * Returns the indices, in order, at which a line of points about one cell apart turns sharply. Its ends are
+ * excluded.
+ */
 export function findCorners(points: Point[]): number[] {
   const lastIndex = points.length - 1;
   const getCosine = (index: number, arm: number) =>

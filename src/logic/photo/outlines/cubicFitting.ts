@@ -18,11 +18,13 @@ export interface Span {
 }
 
 export const DIRECTION_REACH_POINTS = 4;
-/** Smoothing has already used the rest. */
-const FIT_SHARE_OF_TOLERANCE = 0.65;
+/** Smoothing has already used the rest of the tolerance. */
+const FIT_SHARE_OF_TOLERANCE = 0.6;
+/** A curve of this length may stray twice as far, so that a nick in a long edge does not break its sweep. */
+const LONG_CURVE_LENGTH_CELLS = 90;
 const MAX_ATTEMPT_COUNT = 3;
 /** Adjusting the times cannot rescue a fit that misses by more than this many tolerances. */
-const MAX_RECOVERABLE_ERROR = 3;
+const MAX_RECOVERABLE_ERROR = 4;
 
 export function getDirection(start: Point, end: Point): Point {
   const length = getDistance(start, end) || 1;
@@ -104,15 +106,19 @@ function adjustTimes(points: Point[], { curve, times }: FittedCurve, arcLength: 
   }
 }
 
-/** Returns cubic curves that join smoothly and pass within the tolerance of each point (Schneider's algorithm). */
+/**
+ * Returns cubic curves that join smoothly and stay about within the tolerance of each point (Schneider's
+ * algorithm).
+ */
 export function fitCubics(span: Span): FittedCurve[] {
   const { points, startDirection, endDirection } = span;
   const { arcLength, times } = measureArc(points);
+  const maxError = Math.min(1 + arcLength / LONG_CURVE_LENGTH_CELLS, 2);
   let splitIndex = 0;
   for (let attempt = 1; splitIndex === 0; attempt++) {
     const fit = { curve: solveCubic(span, times, arcLength), times };
     const { index, error } = findWorstPoint(points, fit);
-    if (error <= 1) {
+    if (error <= maxError) {
       return [fit];
     }
     if (error > MAX_RECOVERABLE_ERROR || attempt === MAX_ATTEMPT_COUNT) {

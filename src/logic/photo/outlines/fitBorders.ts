@@ -24,7 +24,11 @@ function weldJunctions(strokes: CurvedBorder[][]): CurvedBorder[] {
     const { points } = border;
     const curves = border.curves.map((curve) => curve.slice());
     const lastCurve = curves[curves.length - 1];
-    curves[0][0] = getPosition(points[0]);
+    // Two copies of one point could differ by a rounding error, and so be written differently by the two regions.
+    curves.forEach((curve, index) => {
+      const previousCurve = curves[index - 1];
+      curve[0] = index === 0 ? getPosition(points[0]) : previousCurve[previousCurve.length - 1];
+    });
     lastCurve[lastCurve.length - 1] = getPosition(points[points.length - 1]);
     return { ...border, curves };
   });

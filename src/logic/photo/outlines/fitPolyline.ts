@@ -4,10 +4,16 @@ import { DIRECTION_REACH_POINTS, fitCubics, fitLine, getDirection, type FittedCu
 import { smoothPoints, type TracedPoint } from './smoothing';
 import { findStraightRuns } from './straightRuns';
 
+/** A loop has no fixed point, so heavier smoothing would shrink it away. */
+const MAX_TOLERANCE_PER_LOOP_POINT = 0.018;
+
 /** Smooths a loop as if it had no start, by running it three times round and keeping the middle lap. */
 function smoothLoop(points: TracedPoint[]): TracedPoint[] {
-  const lap = points.slice(0, -1);
-  return smoothPoints(lap.concat(lap, points)).slice(lap.length, 2 * lap.length + 1);
+  const maxTolerance = MAX_TOLERANCE_PER_LOOP_POINT * points.length;
+  const lap = points
+    .slice(0, -1)
+    .map(({ x, y, tolerance }) => ({ x, y, tolerance: Math.min(tolerance, maxTolerance) }));
+  return smoothPoints(lap.concat(lap, lap)).slice(lap.length, 2 * lap.length + 1);
 }
 
 /** Fits a line to each straight run, and cubics that meet those lines without a kink to everything between. */

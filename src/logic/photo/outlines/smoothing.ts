@@ -2,7 +2,7 @@ import type { Point } from '../../../types/geometry';
 
 /** A point of a traced line, with how freely it may be redrawn. */
 export interface TracedPoint extends Point {
-  /** The fitted curve may pass this far from the smoothed point. It also sets the strength of the smoothing. */
+  /** Roughly how far the redrawn line may stray here. It sets both the smoothing and the precision of the fit. */
   tolerance: number;
 }
 

@@ -18,12 +18,13 @@ const MAX_WOBBLE = 1.5;
 const MIN_RUN_LENGTH = 22;
 /** A run from corner to corner may be shorter than one within a curve. */
 const MIN_WHOLE_RUN_LENGTH = 13;
-/** An arc, however shallow, lies to one side of its chord. This is the limit of that offset, over the chord's length. */
-const MAX_BOW_RATIO = 0.0075;
-/** Left to the neighbouring curve, so that it has room to turn. */
-const TRANSITION_POINTS = 3;
+/** An arc, however shallow, lies to one side of its chord. The first limit of that offset is relative to the chord. */
+const MAX_BOW_RATIO = 0.008;
+const MAX_BOW = 0.35;
+/** This fraction of a run is left to each neighbouring curve, so that it has room to turn. */
+const TRANSITION_FRACTION = 0.14;
 
-function getBowRatio(points: Point[]): number {
+function isBowed(points: Point[], tolerance: number): boolean {
   const start = points[0];
   const end = points[points.length - 1];
   const direction = getDirection(start, end);
@@ -31,7 +32,7 @@ function getBowRatio(points: Point[]): number {
   const getMeanOffset = (startFraction: number, endFraction: number) =>
     meanBy(points.slice(Math.floor(startFraction * points.length), Math.ceil(endFraction * points.length)), getOffset);
   const bow = getMeanOffset(0.35, 0.65) - (getMeanOffset(0.05, 0.25) + getMeanOffset(0.75, 0.95)) / 2;
-  return Math.abs(bow) / getDistance(start, end);
+  return Math.abs(bow) > Math.min(MAX_BOW_RATIO * getDistance(start, end), MAX_BOW * tolerance);
 }
 
 /** Returns the stretches of a smoothed line that are straight apart from noise, in order. */
@@ -45,10 +46,11 @@ export function findStraightRuns(points: TracedPoint[]): IndexRange[] {
     if (vertices.has(points[endIndex])) {
       const minLength = tolerance * (vertices.size === 2 ? MIN_WHOLE_RUN_LENGTH : MIN_RUN_LENGTH);
       const isLong = getDistance(points[startIndex], points[endIndex]) >= minLength;
-      if (isLong && getBowRatio(points.slice(startIndex, endIndex + 1)) <= MAX_BOW_RATIO) {
+      if (isLong && !isBowed(points.slice(startIndex, endIndex + 1), tolerance)) {
+        const transition = Math.ceil(TRANSITION_FRACTION * (endIndex - startIndex));
         runs.push({
-          startIndex: startIndex === 0 ? 0 : startIndex + TRANSITION_POINTS,
-          endIndex: endIndex === lastIndex ? lastIndex : endIndex - TRANSITION_POINTS,
+          startIndex: startIndex === 0 ? 0 : startIndex + transition,
+          endIndex: endIndex === lastIndex ? lastIndex : endIndex - transition,
         });
       }
       startIndex = endIndex;

@@ -41,7 +41,10 @@ function pairBranches(branches: Border[]): Map<number, number> {
   return partners;
 }
 
-/** Chains borders through junctions, so that an outline is fitted as a whole and does not kink where another meets it. */
+/**
+ * Chains borders through junctions, so that an outline is fitted as a whole and does not kink where another
+ * meets it.
+ */
 export function joinIntoStrokes(borders: Border[]): Stroke[] {
   const branches = borders.flatMap((border) => [border, reverseBorder(border)]);
   const partners = pairBranches(branches);

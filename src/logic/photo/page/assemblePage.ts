@@ -1,5 +1,6 @@
-import { round, sortBy } from 'es-toolkit';
+import { clamp, round, sortBy } from 'es-toolkit';
 
+import type { Point } from '../../../types/geometry';
 import type { ColouringPage } from '../../../types/lineArt';
 import { getLabAt } from '../../colour/lab';
 import { encodePathData, roundToGrid, type Subpath } from '../../geometry/pathData';
@@ -30,6 +31,12 @@ function encodeInPageUnits(subpaths: Subpath[]): string {
   return encodePathData(subpaths.map((subpath) => transformSubpath(subpath, convertToPage)));
 }
 
+/** The features of a face that is partly outside the photo would otherwise leave the page. */
+function encodeInk(subpaths: Subpath[]): string {
+  const clampToGrid = ({ x, y }: Point) => ({ x: clamp(x, 0, GRID_SIZE), y: clamp(y, 0, GRID_SIZE) });
+  return encodeInPageUnits(subpaths.map((subpath) => transformSubpath(subpath, clampToGrid)));
+}
+
 function sampleRegionColours({ shapes, graph, analysis }: PageParts): RegionColours[] {
   const { colours, subjects } = analysis;
   const faceNodes = findFixedNodes(graph, subjects);
@@ -45,7 +52,10 @@ function sampleRegionColours({ shapes, graph, analysis }: PageParts): RegionColo
   return [...coloursByNode.values()];
 }
 
-/** Scales the artwork to the page, and colours and names the regions. They run from top to bottom for screen readers. */
+/**
+ * Scales the artwork to the page, and colours and names the regions. They run from top to bottom for screen
+ * readers.
+ */
 export function assemblePage(parts: PageParts): ColouringPage {
   const shapes = sortBy(parts.shapes, [({ labelPoint }) => labelPoint.y]);
   const palette = choosePalette(sampleRegionColours({ ...parts, shapes }));
@@ -63,11 +73,9 @@ export function assemblePage(parts: PageParts): ColouringPage {
     inscribedRadius: round(inscribedRadius * PAGE_UNITS_PER_CELL, 1),
     name: names[index],
   }));
-  const detailPathD = encodeInPageUnits(
-    shapes.flatMap(({ detailLines }) => detailLines).concat(parts.ink.featureLines),
-  );
+  const detailPathD = encodeInk(shapes.flatMap(({ detailLines }) => detailLines).concat(parts.ink.featureLines));
   return {
-    lineArt: { regions, detailPathD, solidPathD: encodeInPageUnits(parts.ink.solidMarks) },
+    lineArt: { regions, detailPathD, solidPathD: encodeInk(parts.ink.solidMarks) },
     colours: palette.colours,
   };
 }

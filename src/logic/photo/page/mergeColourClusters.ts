@@ -21,7 +21,10 @@ interface MergeOptions {
   minDeltaE: number;
 }
 
-/** Groups `samples` by Ward's method, which keeps a small but distinct colour apart. Returns groups of their indices. */
+/**
+ * Groups `samples` by Ward's method, which keeps a small but distinct colour apart. Returns groups of their
+ * indices.
+ */
 export function mergeColourClusters(
   samples: WeightedColour[],
   { minClusterCount, maxClusterCount, minDeltaE }: MergeOptions,

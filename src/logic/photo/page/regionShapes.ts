@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import { findLabel, type Label } from '../../geometry/labelPoint';
 import { flattenSubpath, type Subpath } from '../../geometry/pathData';
 import {
@@ -6,6 +8,7 @@ import {
   getSignedArea,
   isPointInPolygon,
   type Polygon,
+  type Polyline,
   type Ring,
 } from '../../geometry/polygon';
 import { getCellIndex, GRID_SIZE, PAGE_UNITS_PER_CELL } from '../grid';
@@ -23,7 +26,7 @@ export interface RegionShape extends Label {
 }
 
 /** In page units. A thinner region is too hard to tap and has no room for its number. */
-export const MIN_INSCRIBED_RADIUS = 10;
+const MIN_INSCRIBED_RADIUS = 10;
 const MIN_AREA_CELLS = 0.001 * GRID_SIZE ** 2;
 
 const FLATTENING_TOLERANCE_CELLS = 0.12;
@@ -36,29 +39,33 @@ function flattenOutline(subpath: Subpath): Ring {
   return flattenSubpath(subpath, FLATTENING_TOLERANCE_CELLS);
 }
 
+function findClearLabel(polygon: Polygon, lines: Polyline[], markRings: Ring[]): Label | null {
+  // A mark that starts in another region may still reach into this one.
+  const [solidMarks, otherMarks] = partition(markRings, (ring) => isPointInPolygon(ring[0], polygon));
+  const detailLines = lines.concat(otherMarks.map(convertRingToPolyline));
+  const precision = LABEL_PRECISION_RATIO * Math.sqrt(getPolygonArea(polygon));
+  const label = findLabel(polygon, { detailLines, solidMarks, precision });
+  return label.inscribedRadius >= MIN_RADIUS_CELLS && !isPointInPolygon(label.labelPoint, markRings) ? label : null;
+}
+
 /**
  * Outlines each region and places its label clear of all ink. A region without room for a label gives up its detail
  * lines and, if that is not enough, is merged into a neighbour in `graph`.
  */
 export function createRegionShapes(graph: RegionGraph, borders: CurvedBorder[], ink: Ink): RegionShape[] {
   const markRings = ink.solidMarks.map(flattenOutline);
-  // A mark may straddle a border, so it is passed to `findLabel` as a line rather than as a hole.
-  const fixedLines = markRings.map(convertRingToPolyline).concat(ink.featureLines.map(flattenOutline));
+  const featureLines = ink.featureLines.map(flattenOutline);
 
   const createShape = (node: RegionNode): RegionShape | null => {
-    const labels = new Set(graph.nodes.flatMap((part, label) => (getSurvivor(part) === node ? [label] : [])));
+    const labels = new Set(graph.nodes.flatMap((part, label) => (getSurvivor(part) === node ? label : [])));
     const rings = assembleRings(borders, labels);
-    const polygon: Polygon = rings
-      .map(flattenOutline)
-      .sort((first, second) => getSignedArea(second) - getSignedArea(first));
+    const polygon = rings.map(flattenOutline).sort((first, second) => getSignedArea(second) - getSignedArea(first));
     if (getPolygonArea(polygon) < MIN_AREA_CELLS) {
       return null;
     }
-    const placeLabel = (lines: Subpath[]): RegionShape | null => {
-      const precision = LABEL_PRECISION_RATIO * Math.sqrt(node.area);
-      const label = findLabel(polygon, { detailLines: fixedLines.concat(lines.map(flattenOutline)), precision });
-      const hasRoom = label.inscribedRadius >= MIN_RADIUS_CELLS && !isPointInPolygon(label.labelPoint, markRings);
-      return hasRoom ? { ...label, node, rings, detailLines: lines } : null;
+    const placeLabel = (detailLines: Subpath[]): RegionShape | null => {
+      const label = findClearLabel(polygon, featureLines.concat(detailLines.map(flattenOutline)), markRings);
+      return label && { ...label, node, rings, detailLines };
     };
     const ownLines = ink.detailLines.filter(
       ({ curves }) => getNodeAt(graph, getCellIndex(curves[0][0], graph.stride)) === node,

@@ -4,12 +4,11 @@ import { PALETTE_SIZE } from '../../../types/palette';
 import { convertHexToLab, convertLabToHex, getDeltaE, interpolateLab, type Lab } from '../../colour/lab';
 import type { WeightedColour } from '../colourClusters';
 
-export const MIN_SWATCH_DELTA_E = 10;
+const MIN_SWATCH_DELTA_E = 10;
 /** Pushing slightly too far makes the relaxation settle in a few passes. */
-const TARGET_DELTA_E = 10.6;
+const TARGET_DELTA_E = 11;
 const MAX_PASS_COUNT = 100;
-/** Even the colour of a far larger area gives way a little, or a swatch caught between two could never get clear. */
-const MIN_MOVE_SHARE = 0.08;
+const MIN_SHARE_GROWTH = 0.03;
 const SPARE_LIGHTNESS_VALUES = range(4, 100, 4);
 
 function clipToGamut(colour: Lab): Lab {
@@ -26,7 +25,7 @@ function createSpareSwatch(swatches: WeightedColour[], base: Lab): WeightedColou
   };
 }
 
-function pushApart(first: WeightedColour, second: WeightedColour): void {
+function pushApart(first: WeightedColour, second: WeightedColour, minShare: number): void {
   // Identical colours have no direction between them, so they part in lightness.
   const firstColour = first.colour;
   const secondColour =
@@ -34,14 +33,14 @@ function pushApart(first: WeightedColour, second: WeightedColour): void {
       ? second.colour
       : { ...firstColour, lightness: firstColour.lightness + 1 };
   const stretch = Math.max(TARGET_DELTA_E / getDeltaE(firstColour, secondColour) - 1, 0);
-  const firstShare = clamp(second.weight / (first.weight + second.weight), MIN_MOVE_SHARE, 1 - MIN_MOVE_SHARE);
+  const firstShare = clamp(second.weight / (first.weight + second.weight), minShare, 1 - minShare);
   first.colour = clipToGamut(interpolateLab(firstColour, secondColour, -stretch * firstShare));
   second.colour = clipToGamut(interpolateLab(secondColour, firstColour, -stretch * (1 - firstShare)));
 }
 
 /**
- * Returns `PALETTE_SIZE` colours that can be told apart: `colours` in order, then spare tints and shades. Of two colours
- * that are too close, the one with the lower weight moves further.
+ * Returns `PALETTE_SIZE` colours that can be told apart: `colours` in order, then spare tints and shades. Of two
+ * colours that are too close, the one with the lower weight moves further.
  */
 export function separateSwatches(colours: WeightedColour[]): Lab[] {
   const swatches = colours.map(({ colour, weight }) => ({ colour: clipToGamut(colour), weight }));
@@ -55,7 +54,9 @@ export function separateSwatches(colours: WeightedColour[]): Lab[] {
     if (closePairs.length === 0) {
       break;
     }
-    closePairs.forEach(({ first, second }) => pushApart(first, second));
+    // Heavy colours give way more in each pass, or a swatch caught between two could never get clear.
+    const minShare = Math.min(pass * MIN_SHARE_GROWTH, 0.5);
+    closePairs.forEach(({ first, second }) => pushApart(first, second, minShare));
   }
   return swatches.map(({ colour }) => colour);
 }

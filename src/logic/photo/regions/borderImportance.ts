@@ -18,8 +18,10 @@ const SKIN_SUPPORT_EXPONENT = 2.6;
 const CONTOUR_AREA_LIMIT_CELLS = 500;
 const CONTOUR_SALIENCE_EXPONENT = 0.4;
 
-const POSTER_WEIGHT = 0.028;
+const POSTER_WEIGHT = 0.031;
 const SKIN_POSTER_WEIGHT = 0.007;
+/** Colours this close end up with one swatch, so a border between them adds nothing to the filled page. */
+const SAME_SWATCH_DIFFERENCE = 3;
 const POSTER_AREA_LIMIT_CELLS = 6000;
 const POSTER_AREA_EXPONENT = 0.65;
 const POSTER_SALIENCE_EXPONENT = 0.2;
@@ -53,20 +55,22 @@ function getPosterValue(
   const area = getEffectiveArea(first.area, second.area, POSTER_AREA_LIMIT_CELLS);
   const directness = Math.min((SQUARE_PERIMETER_RATIO * Math.sqrt(Math.min(first.area, second.area))) / length, 1);
   const texture = Math.min(first.gradientSum / first.area, second.gradientSum / second.area);
-  const visibility = (difference * area ** POSTER_AREA_EXPONENT) / (1 + texture / TEXTURE_MAGNITUDE);
+  const visibility =
+    (Math.max(difference - SAME_SWATCH_DIFFERENCE, 0) * area ** POSTER_AREA_EXPONENT) /
+    (1 + texture / TEXTURE_MAGNITUDE);
   return (
     (isOnSkin ? SKIN_POSTER_WEIGHT : POSTER_WEIGHT) * directness * visibility * salience ** POSTER_SALIENCE_EXPONENT
   );
 }
 
 /** Returns how much the page would lose without this border. */
-export function getBorderImportance(edge: RegionEdge, { lightnessGain, subjects }: PhotoAnalysis): number {
+export function getBorderImportance(edge: RegionEdge, { lightnessGain, skinColours }: PhotoAnalysis): number {
   const { first, second } = edge;
   const context = {
     difference: getMaterialDifference(first.colour, second.colour, Math.sqrt(lightnessGain)),
     salience: Math.max(first.salienceSum / first.area, second.salienceSum / second.area),
-    isOnSkin: subjects.some(
-      ({ skinColour }) => isShadeOf(first.colour, skinColour) && isShadeOf(second.colour, skinColour),
+    isOnSkin: skinColours.some(
+      (skinColour) => isShadeOf(first.colour, skinColour) && isShadeOf(second.colour, skinColour),
     ),
   };
   const fullness = Math.min(getThickness(first) / FULL_THICKNESS_CELLS, getThickness(second) / FULL_THICKNESS_CELLS, 1);

@@ -57,9 +57,10 @@ export function mergeIntoNeighbour(node: RegionNode): RegionNode | undefined {
   return nearest?.[0];
 }
 
-export function mergeSmallRegions(graph: RegionGraph, minArea: number): void {
+/** Merges each region that `shouldMerge` selects, the smallest first. */
+export function mergeRegionsWhere(graph: RegionGraph, shouldMerge: (node: RegionNode) => boolean): void {
   for (const node of getSurvivors(graph).sort((first, second) => first.area - second.area)) {
-    if (node.area < minArea) {
+    if (shouldMerge(node)) {
       mergeIntoNeighbour(node);
     }
   }

@@ -3,15 +3,16 @@ import type { PhotoAnalysis } from '../analysis/analysePhoto';
 import { GRID_SIZE, type LabelGrid } from '../grid';
 import { assertRegionCount } from '../rejection';
 
+import { isHalo } from './halos';
 import { applyMajorityFilter } from './majorityFilter';
-import { mergeSmallRegions, mergeWeakBorders, type MergeLimits } from './merging';
+import { mergeRegionsWhere, mergeWeakBorders, type MergeLimits } from './merging';
 import { removeNarrowParts } from './narrowParts';
 import { buildRegionGraph, convertGraphToGrid, getSurvivors, type RegionGraph } from './regionGraph';
 import { findFixedNodes, getInkedCells, paintFixedRegions } from './subjectRegions';
 import { findSeeds, floodFromSeeds } from './watershed';
 
 /** Lenient, because tidying the shapes removes regions too. */
-const DRAFT_LIMITS: MergeLimits = { minImportance: 17, minRegionCount: 32, maxRegionCount: 200 };
+const DRAFT_LIMITS: MergeLimits = { minImportance: 17, minRegionCount: 40, maxRegionCount: 200 };
 /** `minRegionCount` leaves room for regions that turn out too thin once their outlines are smoothed. */
 const FINAL_LIMITS: MergeLimits = { minImportance: 24, minRegionCount: 14, maxRegionCount: MAX_REGION_COUNT };
 /** A little over 0.1 % of the page, because smoothing shrinks a small region. */
@@ -43,7 +44,7 @@ export function selectRegions(grid: LabelGrid, analysis: PhotoAnalysis): LabelGr
   for (const node of findFixedNodes(graph, analysis.subjects)) {
     node.isProtected = true;
   }
-  mergeSmallRegions(graph, MIN_AREA_CELLS);
+  mergeRegionsWhere(graph, (node) => node.area < MIN_AREA_CELLS || (!node.isProtected && isHalo(node)));
   mergeWeakBorders(graph, analysis, FINAL_LIMITS);
   return convertGraphToGrid(graph);
 }

@@ -1,7 +1,8 @@
 import { chunk, groupBy, maxBy } from 'es-toolkit';
 
+import { interpolatePoint } from '../../geometry/point';
 import { getBounds, type Ring } from '../../geometry/polygon';
-import { createCircle, getCellsInEllipse, scaleEllipse, type Ellipse } from '../ellipse';
+import { createCircle, getCellsInEllipse, getMeanRadius, scaleEllipse, type Ellipse } from '../ellipse';
 import { convertFromFaceCoordinates, getEyeDistance } from '../faces/face';
 import type { Animal, Subject } from '../faces/subjects';
 import { getNearestCellIndex, type LabelGrid } from '../grid';
@@ -12,8 +13,10 @@ import { getNodeAt, type RegionGraph, type RegionNode } from './regionGraph';
 /** Includes the blurred rim of a dark spot, which would otherwise be outlined as a halo. */
 const SPOT_MARGIN_SCALE = 1.25;
 const IRIS_MARGIN_PUPIL_RADII = 2.8;
-const MUZZLE_NOSE_RADII = 2.6;
-/** In face coordinates. */
+const FLAT_MUZZLE_NOSE_RADII = 2.6;
+const SNOUT_NOSE_RADII = 1.4;
+// In face coordinates.
+const SNOUT_ROOTS_Y = [0.3, 1.05];
 const BRIDGE = { y: 0.3, radius: 0.42 };
 
 /** Returns the photo cells whose centres lie inside `ring`, which is in cells. */
@@ -26,10 +29,8 @@ export function getCellsInRing(ring: Ring, stride: number): number[] {
       const end = ring[(index + 1) % ring.length];
       return start.y > y === end.y > y ? [] : start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y);
     });
-    for (const [left, right] of chunk(
-      crossings.sort((first, second) => first - second),
-      2,
-    )) {
+    crossings.sort((first, second) => first - second);
+    for (const [left, right] of chunk(crossings, 2)) {
       for (let column = Math.max(Math.ceil(left + 0.5), 1); column <= right + 0.5 && column < stride - 1; column++) {
         cells.push(row * stride + column);
       }
@@ -67,13 +68,26 @@ export function findFixedNodes(graph: RegionGraph, subjects: Subject[]): RegionN
   });
 }
 
+/** A dog's nose may be on its silhouette, so its snout is covered only on the side towards the face. */
+function getMuzzle({ face, nose }: Animal): Ellipse[] {
+  if (!nose?.isDark) {
+    return nose ? [createCircle(nose, FLAT_MUZZLE_NOSE_RADII * nose.radiusX)] : [];
+  }
+  return SNOUT_ROOTS_Y.map((y) =>
+    createCircle(
+      interpolatePoint(nose, convertFromFaceCoordinates(face, 0, y), 0.5),
+      SNOUT_NOSE_RADII * getMeanRadius(nose),
+    ),
+  );
+}
+
 /** Returns the areas of an animal's face that are plain coat, so that no sliver or shadow crowds its features. */
-function getMargins({ face, eyes, irises, nose }: Animal): Ellipse[] {
+function getMargins(animal: Animal): Ellipse[] {
+  const { face, eyes, irises } = animal;
   const eyeMargins =
     irises.length > 0 ? eyes.map((pupil) => createCircle(pupil, IRIS_MARGIN_PUPIL_RADII * pupil.radiusY)) : [];
   const bridge = createCircle(convertFromFaceCoordinates(face, 0, BRIDGE.y), BRIDGE.radius * getEyeDistance(face));
-  const muzzle = nose?.isDark === false ? [createCircle(nose, MUZZLE_NOSE_RADII * nose.radiusX)] : [];
-  return [...eyeMargins, bridge, ...muzzle];
+  return [...eyeMargins, bridge, ...getMuzzle(animal)];
 }
 
 /** Gives each fixed region a label of its own. */
