@@ -1,0 +1,79 @@
+import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
+import { flatRock } from '../../elements/boulders';
+import { createHeron } from '../../elements/heron';
+import { iris } from '../../elements/iris';
+import { bulrush } from '../../elements/plants';
+import { createPebbles } from '../../elements/riverStones';
+import { createCurrents, createWaveFans } from '../../elements/stillWater';
+import { createWillowStrands } from '../../elements/willowStrands';
+import { placeElement, type ScenePart } from '../../sceneElement';
+
+import { CLARITY_MOTIFS } from './clarityMotifs';
+import { CLEAR_SKY, createHazySun, getUprightPlacement, hasAnyArea, omitForAreas } from './waterside';
+
+const HERON_HEIGHT = 600;
+
+/** The tall plant stands under the beak and the short one beyond the tail. */
+function createBankPlants(context: SceneContext, waterY: number): ScenePart[] {
+  const { random, frame } = context;
+  const [tallPlant, shortPlant] = random.shuffleItems([iris, placeElement(bulrush, { scaleY: 1.3, scaleX: 1.05 })]);
+  const tallScale = hasAnyArea(context, 'throat', 'chest') ? 0.86 : 1.02;
+  return [
+    placeElement({ ...tallPlant, isOptional: true }, { x: frame.left + 116, y: waterY + 40, scale: tallScale }),
+    ...omitForAreas(
+      context,
+      ['whole_body', 'not_sure'],
+      [
+        placeElement(
+          { ...shortPlant, minDensity: 0.2, isOptional: true },
+          { x: frame.right - 96, y: waterY + 70, scale: 0.86, isMirrored: true },
+        ),
+      ],
+    ),
+  ];
+}
+
+function createPerch({ random }: SceneContext): ScenePart {
+  const pebbles = createPebbles(random, [
+    { x: -176, y: 84, radiusX: 80, radiusY: 66, rotation: -8 },
+    { x: 240, y: 92, radiusX: 70, radiusY: 60, rotation: 8 },
+  ]);
+  return { parts: [placeElement(flatRock, { x: 20, y: 136, scaleY: 1.2 }), pebbles] };
+}
+
+function createNearWater(context: SceneContext, feet: Focus): ScenePart {
+  const { random, density, frame } = context;
+  const top = feet.y + 92 * feet.scale;
+  return density > random.getNumber(0.1, 0.6)
+    ? createWaveFans({ top: top - 16, bottom: frame.bottom })
+    : createCurrents(context, { top, bottom: frame.bottom });
+}
+
+export const heronStream: Composition = {
+  id: 'clarity-heron-stream',
+  motifs: CLARITY_MOTIFS,
+  createLayout: (context) => {
+    const { random, density, frame } = context;
+    const feet = getUprightPlacement(context, { height: HERON_HEIGHT, bottomMargin: 230 });
+    const farWaterY = feet.y + 4;
+    // Only the bowed head fits inside the chest halo.
+    const poseName = hasAnyArea(context, 'chest') || random.getBoolean() ? 'bowed' : 'upright';
+    const heron = placeElement({ ...createHeron(random, poseName), isSubject: true }, { y: -HERON_HEIGHT / 2 });
+    const maxStrandCount = hasAnyArea(context, 'whole_body', 'not_sure') ? 2 : 3;
+    const strandCount = getCountForDensity(density, 1, maxStrandCount);
+    const willow = placeElement(createWillowStrands(strandCount), { x: frame.right, y: frame.top, isMirrored: true });
+
+    return {
+      background: CLEAR_SKY,
+      backdrop: [placeElement({ parts: createHazySun(context, { x: 44, y: -205, radius: 258 }) }, feet)],
+      scenery: [
+        ...omitForAreas(context, ['head', 'throat', 'chest'], [willow]),
+        ...createBankPlants(context, farWaterY),
+        createCurrents(context, { top: farWaterY, bottom: farWaterY + 60 }),
+        placeElement(createPerch(context), feet),
+        createNearWater(context, feet),
+      ],
+      foreground: [placeElement(heron, feet)],
+    };
+  },
+};

@@ -1,0 +1,87 @@
+import type { BodyArea } from '../../../../types/checkIn';
+import type { Point } from '../../../../types/geometry';
+import type { Focus, SceneContext } from '../../composition';
+import { createPebbles } from '../../elements/riverStones';
+import { waterGlint } from '../../elements/stillWater';
+import { closeBelow } from '../../kit/contours';
+import { createCircle } from '../../kit/shapes';
+import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
+
+export const CLEAR_SKY: SceneElement = { accessibilityLabel: 'Sky', paletteSlot: 'sky', hasWeather: true };
+
+/** How far below the top of the frame each body area lets an upright subject begin. */
+const UPRIGHT_SUBJECT_TOPS: Record<BodyArea, number> = {
+  head: 186,
+  throat: 200,
+  chest: 220,
+  stomach: 80,
+  hands: 90,
+  whole_body: 40,
+  not_sure: 160,
+};
+const BED_CLEARANCE = 80;
+const MIN_SUBJECT_SCALE = 0.86;
+/** These subjects are wider than `SUBJECT_RADIUS`, so they cannot follow the focus all the way to the right. */
+export const MAX_SUBJECT_X = 590;
+
+/** A heap in the lower left corner, from back to front. `y` is measured from the bottom of the frame. */
+const CORNER_PEBBLES = [
+  { x: 44, y: -104, radiusX: 88, radiusY: 56, rotation: 8 },
+  { x: 176, y: -78, radiusX: 66, radiusY: 44, rotation: 14, minDensity: 0.3 },
+  { x: 366, y: -14, radiusX: 62, radiusY: 40, rotation: 6, minDensity: 0.5, isOptional: true },
+  { x: 244, y: -20, radiusX: 84, radiusY: 50, rotation: -4 },
+  { x: 84, y: -26, radiusX: 104, radiusY: 60, rotation: 4 },
+];
+
+export function hasAnyArea({ bodyAreas }: SceneContext, ...areas: BodyArea[]): boolean {
+  return areas.some((area) => bodyAreas.includes(area));
+}
+
+/** Returns `parts`, or nothing when the ornament of one of `areas` needs their space. */
+export function omitForAreas(context: SceneContext, areas: BodyArea[], parts: ScenePart[]): ScenePart[] {
+  return hasAnyArea(context, ...areas) ? [] : parts;
+}
+
+/**
+ * Returns the placement of the base of a narrow subject, `bottomMargin` above the bottom of the frame, with the scale at
+ * which its `height` spans the space that the ornaments leave.
+ */
+export function getUprightPlacement(
+  context: SceneContext,
+  { height, bottomMargin }: { height: number; bottomMargin: number },
+): Focus {
+  const { focus, frame, bodyAreas } = context;
+  const top = Math.max(...bodyAreas.map((area) => UPRIGHT_SUBJECT_TOPS[area])) + frame.top;
+  const bottom = frame.bottom - bottomMargin - (hasAnyArea(context, 'stomach') ? BED_CLEARANCE : 0);
+  const scale = Math.max(MIN_SUBJECT_SCALE, (bottom - top) / height);
+  return { x: Math.min(focus.x, MAX_SUBJECT_X), y: top + height * scale, scale };
+}
+
+export function createOpenWater(accessibilityLabel: string, horizonY: number): SceneElement {
+  return {
+    accessibilityLabel,
+    paletteSlot: 'deep',
+    pathData: closeBelow(`M-40 ${horizonY}H1040`),
+    scatters: [{ elements: [waterGlint], count: 9, minScale: 0.7, maxScale: 1.1 }],
+  };
+}
+
+/** Returns a sun streaked with haze, or nothing when the chest halo takes its position. */
+export function createHazySun(context: SceneContext, { radius, ...centre }: Point & { radius: number }): ScenePart[] {
+  const sun: SceneElement = {
+    accessibilityLabel: 'Sun',
+    paletteSlot: 'gold',
+    pathData: createCircle({ radius: 100 }),
+    detailPathData: 'M80 -60H44M87 -50H62M-100 10H-64M-98 20H-76M-87 50H-40M-80 60H-52M87 50H56M80 60H36',
+  };
+  return hasAnyArea(context, 'chest') ? [] : [placeElement(sun, { ...centre, scale: radius / 100 })];
+}
+
+/** Returns `parts`, drawn for the lower left corner of the frame, in that corner or mirrored into the other. */
+export function placeInCorner({ frame }: SceneContext, side: 'left' | 'right', parts: ScenePart[]): ScenePart {
+  return placeElement({ parts }, { x: frame[side], y: frame.bottom, isMirrored: side === 'right' });
+}
+
+export function createPebbleHeap({ random }: SceneContext): ScenePart {
+  return createPebbles(random, CORNER_PEBBLES);
+}
