@@ -1,0 +1,85 @@
+import { SUBJECT_RADIUS, type Composition, type Focus, type SceneContext } from '../../composition';
+import { birchLeaf } from '../../elements/birch';
+import { songbird } from '../../elements/birds';
+import { restingDoe } from '../../elements/deer';
+import { createEntwinedFoliage, entwinedTrunks, sharedCrown, type LeafSize } from '../../elements/entwinedTrees';
+import { tulip, wildRose } from '../../elements/flowers';
+import { bayLeaf, heartLeaf } from '../../elements/leaves';
+import { tulipPlant } from '../../elements/meadowFlowers';
+import { carvedHeart } from '../../elements/woodlandCharms';
+import { createContour } from '../../kit/contours';
+import { placeElement, type ScenePart } from '../../sceneElement';
+
+import { CONNECTION_MOTIFS } from './connectionMotifs';
+import { createMeadow, createValleySides } from './countryside';
+import { getTreePairPlacement } from './treePairPlacement';
+
+const TREES_SIZE = { halfWidth: 440, height: 885, depth: 96, depthWithBed: 240 };
+/** From the ground to the origin of the crown, and to the centre of the circle that holds the leaves. */
+const CROWN_HEIGHT = 505;
+const FOLIAGE_CIRCLE = { height: 465, radius: 420 };
+const ROOT_REACH = 236;
+/** In page units. */
+const COMPANION_HALF_WIDTH = 116;
+/** Below these scales, the leaves of that size lose their veins. */
+const MIN_SCALES = { medium: 0.8, small: 0.85 };
+
+/** The chest's halo becomes the crown, so there the leaves fit inside it. */
+function getGroundPlacement(context: SceneContext): Focus {
+  const { focus, bodyAreas } = context;
+  if (!bodyAreas.includes('chest')) {
+    return getTreePairPlacement(context, TREES_SIZE);
+  }
+  const scale = (SUBJECT_RADIUS * focus.scale + 10) / FOLIAGE_CIRCLE.radius;
+  return { x: focus.x, y: focus.y + FOLIAGE_CIRCLE.height * scale, scale };
+}
+
+function getLeafSize(density: number, scale: number): LeafSize {
+  if (density >= 0.65 && scale >= MIN_SCALES.small) {
+    return 'small';
+  }
+  return density >= 0.2 && scale >= MIN_SCALES.medium ? 'medium' : 'large';
+}
+
+function createTrees({ random, density, bodyAreas }: SceneContext, ground: Focus): ScenePart {
+  const emblem = random.pickItem([
+    placeElement(carvedHeart, { y: 10, scale: 1.3 }),
+    wildRose,
+    placeElement(tulip, { y: 60, scale: 1.3 }),
+  ]);
+  const leaf = random.pickItem([bayLeaf, birchLeaf, placeElement(heartLeaf, { scale: 0.94 })]);
+  const parts = [
+    ...(bodyAreas.includes('chest') ? [] : [sharedCrown]),
+    createEntwinedFoliage(leaf, getLeafSize(density, ground.scale)),
+    { linePathData: 'M0 80V-40' },
+    placeElement(emblem, { y: -70, scale: 0.84 }),
+    { ...entwinedTrunks, isSubject: true },
+  ];
+  return placeElement(placeElement({ parts }, { y: -CROWN_HEIGHT }), ground);
+}
+
+/** Two of a kind, facing the trunks. */
+function createCompanions({ random, density, frame, bodyAreas }: SceneContext, ground: Focus): ScenePart[] {
+  const doe = placeElement(restingDoe, { scale: 0.7 });
+  const companion = density < 0.2 ? doe : random.pickItem([doe, placeElement(songbird, { scale: 0.9 }), tulipPlant]);
+  const offset = ROOT_REACH * ground.scale + COMPANION_HALF_WIDTH;
+  // They come forward onto the meadow unless the stomach bed is there.
+  const y = bodyAreas.includes('stomach') ? ground.y + 50 : Math.min(ground.y + 170, frame.bottom - 34);
+  return [ground.x - offset, ground.x + offset]
+    .filter((x) => x > frame.left + COMPANION_HALF_WIDTH && x < frame.right - COMPANION_HALF_WIDTH)
+    .map((x) => placeElement({ ...companion, isOptional: true }, { x, y, isMirrored: x > ground.x }));
+}
+
+export const treeOfLife: Composition = {
+  id: 'connection-tree-of-life',
+  motifs: CONNECTION_MOTIFS,
+  createLayout: (context) => {
+    const ground = getGroundPlacement(context);
+    const knoll = createContour(context, { y: ground.y - 52, amplitude: 12, wavelength: 1100, crestX: ground.x });
+    return {
+      background: { accessibilityLabel: 'Sky', paletteSlot: 'sky', hasWeather: true },
+      backdrop: createValleySides(context, { floorY: ground.y - 50, height: 110 }),
+      scenery: [createMeadow(knoll, context), createTrees(context, ground), ...createCompanions(context, ground)],
+    };
+  },
+};

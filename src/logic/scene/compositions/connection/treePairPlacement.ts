@@ -1,0 +1,49 @@
+import { clamp } from 'es-toolkit';
+
+import type { BodyArea } from '../../../../types/checkIn';
+import type { Focus, SceneContext } from '../../composition';
+import { PAGE_CENTRE } from '../../engine/page';
+
+/** Measured at scale 1 from the point on the ground midway between the two trees. */
+export interface TreePairSize {
+  halfWidth: number;
+  height: number;
+  /** The room below the ground line. */
+  depth: number;
+  /** The room below the ground line that keeps the subject clear of the stomach bed. */
+  depthWithBed: number;
+}
+
+/** The areas whose ornaments stand beside or around the subject. */
+const FLANKING_AREAS: BodyArea[] = ['throat', 'chest', 'hands', 'not_sure'];
+/** Every pair of trees keeps its regions at this scale. */
+const MIN_SCALE = 0.8;
+/** In page units. */
+const FRAME_MARGIN = 36;
+const CANOPY_MARGIN = 200;
+const RAISED_CROWN_TOP = 90;
+
+/** A pair of trees is larger than the subject's circle, so it takes all the room that the ornaments leave. */
+export function getTreePairPlacement(
+  { focus, frame, bodyAreas }: Pick<SceneContext, 'focus' | 'frame' | 'bodyAreas'>,
+  size: TreePairSize,
+): Focus {
+  const depth = bodyAreas.includes('stomach') ? size.depthWithBed : size.depth;
+  const top = frame.top + (bodyAreas.includes('head') ? CANOPY_MARGIN : FRAME_MARGIN);
+  const freeHalfWidth = PAGE_CENTRE - frame.left - FRAME_MARGIN;
+  const fittingScale = Math.min((frame.bottom - top) / (size.height + depth), freeHalfWidth / size.halfWidth);
+  const isFlanked = bodyAreas.some((area) => FLANKING_AREAS.includes(area));
+  const scale = isFlanked ? MIN_SCALE : clamp(fittingScale, MIN_SCALE, 1);
+
+  const lowestY = frame.bottom - depth * scale;
+  // The crowns rise clear of the sprigs of the hands, unless pendants hang there.
+  const isRaised = bodyAreas.includes('hands') && !bodyAreas.includes('throat');
+  const raisedY = Math.max(top, RAISED_CROWN_TOP) + size.height * scale;
+  const maxShift = Math.max(0, freeHalfWidth - size.halfWidth * scale);
+  const preferredX = bodyAreas.includes('stomach') ? PAGE_CENTRE : focus.x;
+  return {
+    x: clamp(preferredX, PAGE_CENTRE - maxShift, PAGE_CENTRE + maxShift),
+    y: isRaised ? Math.min(raisedY, lowestY) : lowestY,
+    scale,
+  };
+}

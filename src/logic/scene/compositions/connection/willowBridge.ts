@@ -1,0 +1,80 @@
+import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
+import { swanPair } from '../../elements/birdPairs';
+import { cherryTree } from '../../elements/cherryTree';
+import { lotus } from '../../elements/flowers';
+import { createFootbridge } from '../../elements/footbridge';
+import { ripple, stone } from '../../elements/land';
+import { grassTuft, seedHeads } from '../../elements/plants';
+import { weepingWillow } from '../../elements/weepingWillow';
+import { repeatPath } from '../../kit/paths';
+import { createDividers } from '../../kit/patterns';
+import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
+
+import { CONNECTION_MOTIFS } from './connectionMotifs';
+import { getTreePairPlacement } from './treePairPlacement';
+
+// The garden is drawn around an origin on the water, below the middle of the bridge.
+
+const GARDEN_SIZE = { halfWidth: 540, height: 690, depth: 300, depthWithBed: 340 };
+/** Gives up the near water, so that the crowns stay below the pendants. */
+const LOWERED_GARDEN_SIZE = { ...GARDEN_SIZE, depth: 170 };
+
+const FURROW_STARTS = [350, 424, 498, 572].map((x) => ({ x, y: -250 }));
+
+const farHill: SceneElement = {
+  accessibilityLabel: 'Far hill',
+  paletteSlot: 'pine',
+  pathData: 'M-420 0C-300 -60 -240 -130 -60 -150C100 -170 180 -120 320 -140C460 -160 620 -250 800 -230V0Z',
+  parts: [createDividers(repeatPath('M0 0Q90 90 120 250', FURROW_STARTS), 0.5)],
+};
+
+const leftBank: SceneElement = {
+  accessibilityLabel: 'River bank',
+  paletteSlot: 'leaf',
+  pathData:
+    'M-800 -40C-500 -60 -300 -60 -180 -34C-100 -10 -80 40 -190 56C-290 70 -250 116 -380 136C-500 154 -600 150 -800 220Z',
+  scatters: [{ elements: [grassTuft, seedHeads], count: 3, clearance: 9 }],
+};
+
+function createRiver({ density }: SceneContext): SceneElement {
+  return {
+    accessibilityLabel: 'River',
+    paletteSlot: 'deep',
+    pathData: 'M-800 -38H800V480H-800Z',
+    scatters: [
+      { elements: [stone], count: getCountForDensity(density, 0, 6), minScale: 0.6, clearance: 9 },
+      { elements: [ripple], count: 8, minScale: 0.7 },
+    ],
+  };
+}
+
+const lotusPair = { parts: [placeElement(lotus, { x: -116, y: -26, scale: 0.94 }), placeElement(lotus, { x: 126 })] };
+
+function createFloatingPair({ random, density }: SceneContext): ScenePart {
+  const pair = density > 0.2 && random.getBoolean(0.4) ? lotusPair : swanPair;
+  return placeElement({ ...pair, isOptional: true }, { y: 250 });
+}
+
+export const willowBridge: Composition = {
+  id: 'connection-willow-bridge',
+  motifs: CONNECTION_MOTIFS,
+  createLayout: (context) => {
+    const hasPendants = context.bodyAreas.includes('throat');
+    const parts = [
+      farHill,
+      createRiver(context),
+      leftBank,
+      placeElement(leftBank, { isMirrored: true }),
+      createFootbridge(context.random),
+      placeElement({ ...weepingWillow, isSubject: true }, { x: -322, y: 36 }),
+      placeElement({ ...cherryTree, isSubject: true }, { x: 320, y: 36 }),
+      ...(hasPendants ? [] : [createFloatingPair(context)]),
+    ];
+    return {
+      background: { accessibilityLabel: 'Sky', paletteSlot: 'sky', hasWeather: true },
+      scenery: [
+        placeElement({ parts }, getTreePairPlacement(context, hasPendants ? LOWERED_GARDEN_SIZE : GARDEN_SIZE)),
+      ],
+    };
+  },
+};
