@@ -1,4 +1,15 @@
 import type { Composition } from '../../composition';
-import { crescentVillage } from '../rest/crescentVillage';
 
-export const SPACE_COMPOSITIONS: Composition[] = [crescentVillage];
+import { balloonOverFields } from './balloonOverFields';
+import { birdAboveValley } from './birdAboveValley';
+import { craneAboveClouds } from './craneAboveClouds';
+import { openBirdcage } from './openBirdcage';
+import { soaringSwallow } from './soaringSwallow';
+
+export const SPACE_COMPOSITIONS: Composition[] = [
+  craneAboveClouds,
+  soaringSwallow,
+  balloonOverFields,
+  openBirdcage,
+  birdAboveValley,
+];

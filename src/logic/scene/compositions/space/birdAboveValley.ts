@@ -1,0 +1,33 @@
+import { getCountForDensity, type Composition } from '../../composition';
+import { createBlossomBough, fallingPetal } from '../../elements/blossomBough';
+import { createLongTailedBird } from '../../elements/longTailedBird';
+import { createRiverValley } from '../../elements/riverValley';
+import { placeElement } from '../../sceneElement';
+
+import { createOpenSky, fitSubject } from './openSky';
+import { SPACE_MOTIFS } from './spaceMotifs';
+
+const BIRD_SIZE = {
+  bounds: { left: -320, top: -300, right: 320, bottom: 380 },
+  maxScale: 1.2,
+  haloPlacement: { x: -16, y: 16, scale: 0.86 },
+};
+
+export const birdAboveValley: Composition = {
+  id: 'space-bird-above-valley',
+  motifs: SPACE_MOTIFS,
+  createLayout: (context) => {
+    const { random, density } = context;
+    const placement = fitSubject(context, BIRD_SIZE);
+    return {
+      background: createOpenSky({
+        elements: [fallingPetal],
+        count: getCountForDensity(density, 0, 8),
+        maxRotation: 70,
+      }),
+      backdrop: [placeElement(createRiverValley(random, getCountForDensity(density, 1, 3)), { y: -context.frame.top })],
+      scenery: [placeElement(createBlossomBough(random), placement)],
+      foreground: [placeElement({ ...createLongTailedBird(random), isSubject: true }, placement)],
+    };
+  },
+};

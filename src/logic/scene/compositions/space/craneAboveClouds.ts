@@ -1,0 +1,93 @@
+import { PAGE_SIZE } from '../../../../types/lineArt';
+import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
+import { createCloudBank } from '../../elements/cloudBank';
+import { mistBand, scrollCloud } from '../../elements/clouds';
+import { createFlyingCrane } from '../../elements/flyingCrane';
+import { mountain } from '../../elements/land';
+import { pineBough } from '../../elements/pineBough';
+import { snowyPeak } from '../../elements/snowyPeak';
+import { createDots, getRadialPlacements } from '../../kit/patterns';
+import { createCircle } from '../../kit/shapes';
+import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
+
+import { createOpenSky, fitSubject } from './openSky';
+import { SPACE_MOTIFS } from './spaceMotifs';
+
+const CRANE_SIZE = {
+  bounds: { left: -310, top: -315, right: 400, bottom: 335 },
+  maxScale: 1.22,
+  haloPlacement: { x: -62, y: 0, scale: 0.86 },
+};
+/** A higher summit would show the foot of the mountain above the clouds. */
+const MIN_SUMMIT_Y = 690;
+const SUMMIT_CLEARANCE = 220;
+
+const SUN_PATTERNS: ScenePart[] = [
+  { detailPathData: 'M180 -96H40M180 -66H-10M180 -36H90' },
+  { solidPathData: createDots(getRadialPlacements({ count: 30, radius: 152 })) },
+  { parts: [placeElement(mistBand, { x: 110, y: -70, scale: 0.8, isMirrored: true })] },
+];
+
+const MOUNTAIN_RANGES: ScenePart[][] = [
+  [placeElement(snowyPeak, { x: 590 })],
+  [
+    placeElement(mountain, { x: 660, y: 280 }),
+    placeElement(mountain, { x: 480, y: 345, scale: 0.95, isMirrored: true }),
+  ],
+];
+
+function createMountainsInCloud({ random, frame }: SceneContext, cranePlacement: Focus): ScenePart[] {
+  const summitY = Math.max(MIN_SUMMIT_Y, cranePlacement.y + SUMMIT_CLEARANCE * cranePlacement.scale);
+  const billows = { random, billowWidth: 100 };
+  const cloudBanks: ScenePart[] = [
+    { ...createCloudBank('M-50 836C120 846 270 860 320 970', billows), paletteSlot: 'rose' },
+    createCloudBank('M-50 950C300 926 700 956 1050 960', billows),
+  ];
+  return [
+    placeElement({ parts: random.pickItem(MOUNTAIN_RANGES) }, { y: summitY }),
+    placeElement({ parts: cloudBanks }, { y: frame.bottom - PAGE_SIZE }),
+  ];
+}
+
+/** The sprigs and the border both occupy the corner, so either replaces the pine. */
+function createCornerPine({ bodyAreas }: SceneContext): ScenePart[] {
+  const isCornerOccupied = bodyAreas.includes('hands') || bodyAreas.includes('whole_body');
+  return isCornerOccupied ? [] : [placeElement({ ...pineBough, minDensity: 0.2 }, { x: PAGE_SIZE + 20, y: PAGE_SIZE })];
+}
+
+/** The disc frames the head of the crane, and the cloud hides its foot. */
+function createSunBehindCloud({ random }: SceneContext): ScenePart {
+  const sun: SceneElement = {
+    accessibilityLabel: 'Sun',
+    paletteSlot: 'coral',
+    pathData: createCircle({ radius: 172 }),
+    ...random.pickItem(SUN_PATTERNS),
+  };
+  return {
+    parts: [
+      placeElement(sun, { x: 228, y: -78 }),
+      placeElement({ ...scrollCloud, isOptional: true }, { x: 298, y: 92, scale: 0.86 }),
+    ],
+  };
+}
+
+export const craneAboveClouds: Composition = {
+  id: 'space-crane-above-clouds',
+  motifs: SPACE_MOTIFS,
+  createLayout: (context) => {
+    const { random, density, bodyAreas } = context;
+    const placement = fitSubject(context, CRANE_SIZE);
+    return {
+      background: createOpenSky({
+        elements: [scrollCloud],
+        count: getCountForDensity(density, 0, 4),
+        minScale: 0.62,
+        maxScale: 0.9,
+        canLeavePage: true,
+      }),
+      backdrop: bodyAreas.includes('chest') ? [] : [placeElement(createSunBehindCloud(context), placement)],
+      scenery: [...createMountainsInCloud(context, placement), ...createCornerPine(context)],
+      foreground: [placeElement({ ...createFlyingCrane(random), isSubject: true }, placement)],
+    };
+  },
+};

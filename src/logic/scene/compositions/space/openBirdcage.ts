@@ -1,0 +1,91 @@
+import { getDistance } from '../../../geometry/point';
+import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
+import { createOpenBirdcage } from '../../elements/birdcage';
+import { swallow } from '../../elements/birds';
+import { createCloudBank } from '../../elements/cloudBank';
+import { createFlyingDove } from '../../elements/flyingDove';
+import { bayLeaf, heartLeaf, willowLeaf } from '../../elements/leaves';
+import { createSprig } from '../../elements/plants';
+import { createTiledParapet } from '../../elements/tiledParapet';
+import { placeElement, type ScenePart } from '../../sceneElement';
+
+import { createOpenSky, fitSubject } from './openSky';
+import { SPACE_MOTIFS } from './spaceMotifs';
+
+/** Includes the room that the cage needs, below and to the left. */
+const DOVE_SIZE = {
+  bounds: { left: -450, top: -240, right: 190, bottom: 350 },
+  maxScale: 1.3,
+  haloPlacement: { x: 16, y: 0, scale: 0.94 },
+};
+
+const PARAPET_HEIGHT = 140;
+/** From the origin of the cage to its bottom corner. */
+const CAGE_HALF_WIDTH = 152;
+const CAGE_HALF_HEIGHT = 206;
+/** Below this distance the dove would hide the cage, which is then omitted. */
+const MIN_DOVE_DISTANCE = 375;
+
+function getCagePlacement({ frame, bodyAreas }: SceneContext): Focus {
+  const isCrowded = bodyAreas.length > 1 || !['stomach', 'head'].includes(bodyAreas[0]);
+  const scale = isCrowded ? 0.92 : 1.08;
+  const margin = bodyAreas.includes('hands') || bodyAreas.includes('not_sure') ? 200 : 56;
+  return {
+    x: frame.left + margin + CAGE_HALF_WIDTH * scale,
+    y: frame.bottom - PARAPET_HEIGHT - CAGE_HALF_HEIGHT * scale,
+    scale,
+  };
+}
+
+function createHangingVine({ random, density, frame }: SceneContext): ScenePart {
+  const vine = createSprig({
+    stem: 'M-10 70C80 130 160 150 250 130',
+    leaf: random.pickItem([bayLeaf, willowLeaf, heartLeaf]),
+    leafCount: getCountForDensity(density, 3, 4),
+    leafScale: 0.9,
+  });
+  return placeElement({ ...vine, isOptional: true }, { x: frame.left, y: frame.top });
+}
+
+function createFarClouds({ random, frame }: SceneContext): ScenePart {
+  const options = { random, billowWidth: 104 };
+  const parts: ScenePart[] = [
+    { ...createCloudBank('M600 860C660 700 900 650 1050 630', options), paletteSlot: 'rose' },
+    createCloudBank('M480 900C560 790 860 780 1050 790', options),
+  ];
+  return placeElement({ parts }, { y: -frame.top });
+}
+
+/** Outside a halo, the dove is as far from the cage as the ornaments allow. */
+function getDovePlacement(context: SceneContext): Focus {
+  const { frame, bodyAreas } = context;
+  const focus = bodyAreas.includes('chest') ? context.focus : { x: frame.right, y: frame.top, scale: 1 };
+  return fitSubject({ ...context, focus }, DOVE_SIZE);
+}
+
+export const openBirdcage: Composition = {
+  id: 'space-open-birdcage',
+  motifs: SPACE_MOTIFS,
+  createLayout: (context) => {
+    const { random, density, frame, focus, bodyAreas } = context;
+    const cagePlacement = getCagePlacement(context);
+    const dovePlacement = getDovePlacement(context);
+    const hasCage = getDistance(cagePlacement, dovePlacement) >= MIN_DOVE_DISTANCE;
+    const dove = placeElement({ ...createFlyingDove(random), isSubject: true }, { rotation: random.getNumber(0, 10) });
+    return {
+      background: createOpenSky({
+        elements: [swallow],
+        count: getCountForDensity(density, 1, 3),
+        minScale: 0.72,
+        maxScale: 0.85,
+        maxRotation: 20,
+      }),
+      backdrop: [createFarClouds(context), ...(bodyAreas.includes('chest') ? [] : [createHangingVine(context)])],
+      scenery: [
+        placeElement(createTiledParapet(random), { y: frame.bottom - PARAPET_HEIGHT }),
+        ...(hasCage ? [placeElement(createOpenBirdcage(random), cagePlacement)] : []),
+      ],
+      foreground: [placeElement(dove, hasCage ? dovePlacement : focus)],
+    };
+  },
+};
