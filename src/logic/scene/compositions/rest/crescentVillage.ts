@@ -1,92 +1,75 @@
+import type { BodyArea } from '../../../../types/checkIn';
 import { createTransform } from '../../../geometry/transform';
-import { getCountForDensity, getDistanceFromSubject, type Composition, type SceneContext } from '../../composition';
-import { scrollCloud } from '../../elements/clouds';
-import { cottage, tower, townHouse } from '../../elements/cottages';
-import { createTerracedHill } from '../../elements/land';
+import type { Composition, SceneContext } from '../../composition';
+import { campLantern } from '../../elements/campLantern';
+import { CRESCENT_RADIUS, sleepingCrescent, starryCrescent } from '../../elements/celestialCrescents';
 import { createOrnateCrescent } from '../../elements/ornateCrescent';
-import { compassStar, speck, star, twinkle } from '../../elements/stars';
-import { fir, poplar } from '../../elements/trees';
-import { closeBelow, createContour, getContourPoint } from '../../kit/contours';
-import { placeElement, type PathSource, type SceneElement, type ScenePart } from '../../sceneElement';
+import { compassStar, star } from '../../elements/stars';
+import { PAGE_CENTRE } from '../../engine/page';
+import { placeElement, type ScenePart } from '../../sceneElement';
 
+import { createHillRange } from './hills';
+import { createCrescentGlow, createNightSky } from './nightSky';
+import { getOpenSky, type Disc } from './openSky';
 import { REST_MOTIFS } from './restMotifs';
+import { createStreet } from './villageStreet';
 
-const VILLAGE_SCALE = 0.92;
+const VILLAGE_HEIGHT = 290;
+const HALO_CLEARANCE = 18;
+// In page units, from the side of the frame to the first house.
+const STREET_MARGIN = 44;
+const ORNAMENT_MARGIN = 236;
 
-function createNightSky({ density }: SceneContext): SceneElement {
-  return {
-    accessibilityLabel: 'Night sky',
-    paletteSlot: 'deep',
-    hasWeather: true,
-    scatters: [
-      { elements: [star], count: getCountForDensity(density, 2, 12), minScale: 0.66, maxScale: 0.9, maxRotation: 20 },
-      { elements: [twinkle, speck, speck], count: 18, minScale: 0.9, maxScale: 1.2 },
-    ],
-  };
-}
+const HANGING_CHARMS = [star, compassStar, placeElement(campLantern, { y: -44 })];
 
-/** The cloud covers the foot of the moon, where its rim would otherwise graze the hills. */
-function createMoonOnCloud({ random, focus }: SceneContext): ScenePart {
-  const tilt = { y: -12, rotation: random.getNumber(-30, -14) };
-  const hook = createTransform(tilt)({ x: 140, y: -186 });
-  const starCentre = { x: hook.x, y: -66 };
+function createMoonWithCharm({ random }: SceneContext, { x, y, radius }: Disc): ScenePart {
+  const crescent = random.getBoolean(0.45)
+    ? createOrnateCrescent(random)
+    : random.pickItem([sleepingCrescent, starryCrescent]);
+  const tilt = { rotation: random.getNumber(-22, -10) };
+  const hook = createTransform(tilt)({ x: 150, y: -181 });
   const parts = [
-    { linePathData: `M${hook.x} ${hook.y}V${starCentre.y}` },
-    placeElement(random.pickItem([star, compassStar]), { ...starCentre, scale: 1.45 }),
-    placeElement({ ...createOrnateCrescent(random), isSubject: true }, tilt),
-    placeElement(scrollCloud, { x: 14, y: 196, scale: 1, isMirrored: true }),
+    { linePathData: `M${hook.x} ${hook.y}V-60` },
+    placeElement(random.pickItem(HANGING_CHARMS), { x: hook.x, y: -50, scale: 1.3 }),
+    placeElement({ ...crescent, isSubject: true }, tilt),
   ];
-  return placeElement({ parts }, focus);
+  return placeElement({ parts }, { x, y, scale: radius / CRESCENT_RADIUS });
 }
 
-/** The village climbs both sides of the valley. A building whose roof would reach the moon is left out. */
-function createVillage({ random, focus }: SceneContext, leftRidge: PathSource, rightRidge: PathSource): ScenePart[] {
-  const tree = placeElement(random.pickItem([fir, poplar]), { y: 72, scale: 1.2 });
-  const plots = [
-    { element: tower, ridge: leftRidge, x: 126, height: 290 },
-    { element: townHouse, ridge: leftRidge, x: 208, height: 215 },
-    { element: placeElement(cottage, { isMirrored: true }), ridge: leftRidge, x: 424, height: 175 },
-    { element: tree, ridge: rightRidge, x: 930, height: 215 },
-    { element: { ...townHouse, minDensity: 0.2 }, ridge: rightRidge, x: 816, height: 215 },
-    { element: cottage, ridge: rightRidge, x: 684, height: 175 },
+/** A street crowns each hill. The nearest is left out where it would crowd the halo or the bed. */
+function createVillage(context: SceneContext, moon: Disc): ScenePart[] {
+  const { frame, bodyAreas } = context;
+  const summits = [
+    { x: 130, y: frame.bottom - 190 },
+    { x: 870, y: frame.bottom - 180 },
+    { x: 500, y: frame.bottom - 68 },
   ];
-  return plots.flatMap(({ element, ridge, x, height }) => {
-    const { y } = getContourPoint(ridge, x);
-    const isClearOfMoon = getDistanceFromSubject({ x, y: y - height * VILLAGE_SCALE }, focus) > 0;
-    return isClearOfMoon ? placeElement({ ...element, isOptional: true }, { x, y, scale: VILLAGE_SCALE }) : [];
-  });
+  const { hills, ridges } = createHillRange(context, { summits, width: 1600, height: 210 });
+  const getSideMargin = (...areas: BodyArea[]) =>
+    areas.some((area) => bodyAreas.includes(area)) ? ORNAMENT_MARGIN : STREET_MARGIN;
+  const leftX = frame.left + getSideMargin('hands', 'not_sure');
+  const rightX = frame.right - getSideMargin('hands');
+  const hasNearStreet = !bodyAreas.includes('chest') && !bodyAreas.includes('stomach');
+  const valleyHalfWidth = hasNearStreet ? 110 : 20;
+  return [
+    ...createStreet(context, { ridge: ridges[0], startX: leftX, endX: PAGE_CENTRE - valleyHalfWidth, moon }),
+    hills[0],
+    ...createStreet(context, { ridge: ridges[1], startX: rightX, endX: PAGE_CENTRE + valleyHalfWidth, moon }),
+    hills[1],
+    ...(hasNearStreet ? createStreet(context, { ridge: ridges[2], startX: 360, endX: 640, moon }) : []),
+    hills[2],
+  ];
 }
 
 export const crescentVillage: Composition = {
   id: 'rest-crescent-village',
   motifs: REST_MOTIFS,
   createLayout: (context) => {
-    const { random, density, frame, focus } = context;
-    const valleyY = Math.min(915, frame.bottom - 55);
-    // The far ridge sinks with the moon, so that the two never graze.
-    const farRidge = createContour(context, {
-      y: Math.max(valleyY - 130, focus.y + 300 * focus.scale),
-      amplitude: 30,
-      wavelength: 560,
-    });
-    const leftRidge = createContour(context, { y: valleyY, amplitude: 8, slope: 0.2, crestX: 200 });
-    const rightRidge = createContour(context, { y: valleyY + 30, amplitude: 8, slope: -0.26, crestX: 800 });
-    const terraces = {
-      random,
-      terraceCount: getCountForDensity(density, 2, 4),
-      terraceHeight: 62 - 18 * density,
-      fieldWidth: density > 0.5 ? 64 / density ** 2 : undefined,
-    };
-
+    const sky = getOpenSky(context, { maxRadius: 310, maxBottom: context.frame.bottom - VILLAGE_HEIGHT });
+    const moon = { ...sky, radius: sky.radius - (context.bodyAreas.includes('chest') ? HALO_CLEARANCE : 0) };
     return {
-      background: createNightSky(context),
-      scenery: [
-        { accessibilityLabel: 'Far hill', paletteSlot: 'sky', pathData: closeBelow(farRidge) },
-        createMoonOnCloud(context),
-        ...createVillage(context, leftRidge, rightRidge),
-        createTerracedHill(rightRidge, terraces),
-        { ...createTerracedHill(leftRidge, terraces), paletteSlot: 'pine' },
-      ],
+      background: createNightSky(context, createCrescentGlow(context, moon)),
+      scenery: [createMoonWithCharm(context, moon), ...createVillage(context, moon)],
     };
   },
 };
