@@ -19,22 +19,17 @@ function createNeedlePad(minDensity: number): ScenePart {
   };
 }
 
-/** Grows up and to the left from the origin, which belongs off the page. 330 wide and 380 tall. */
+/** Stands on the origin and leans to the left. 340 wide and 280 tall. Hide its foot. */
 export const pineBough: SceneElement = {
   accessibilityLabel: 'Pine',
   parts: [
     {
       paletteSlot: 'ink',
-      minDensity: 0.5,
-      pathData: 'M-10 -236C-50 -236 -76 -250 -74 -290C-68 -256 -46 -243 -10 -244Z',
-    },
-    {
-      paletteSlot: 'ink',
       pathData:
-        'M0 10C-50 -10 -70 -28 -130 -26C-170 -25 -200 -40 -220 -66C-194 -42 -168 -30 -130 -32Q-80 -36 -44 -22C-40 -80 -106 -104 -102 -170C-96 -108 -30 -96 -28 -30Q-20 -16 0 -8Z',
+        'M16 20C20 -20 -6 -40 -60 -52Q-90 -60 -104 -92Q-84 -64 -56 -58Q-20 -52 4 -36Q-10 -70 0 -190Q0 -70 22 -30Q32 -6 30 20Z',
     },
-    placeElement({ ...createNeedlePad(0.8), minDensity: 0.5 }, { x: -70, y: -282 }),
-    placeElement(createNeedlePad(0.2), { x: -96, y: -160 }),
-    placeElement(createNeedlePad(0.35), { x: -220, y: -62 }),
+    placeElement(createNeedlePad(0.8), { x: -14, y: -184 }),
+    placeElement({ ...createNeedlePad(0.5), minDensity: 0.5 }, { x: 62, y: -104 }),
+    placeElement(createNeedlePad(0.35), { x: -108, y: -88 }),
   ],
 };

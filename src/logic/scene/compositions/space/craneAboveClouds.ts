@@ -1,13 +1,13 @@
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
 import { createCloudBank } from '../../elements/cloudBank';
-import { mistBand, scrollCloud } from '../../elements/clouds';
+import { scrollCloud } from '../../elements/clouds';
 import { createFlyingCrane } from '../../elements/flyingCrane';
 import { mountain } from '../../elements/land';
 import { pineBough } from '../../elements/pineBough';
 import { snowyPeak } from '../../elements/snowyPeak';
 import { createDots, getRadialPlacements } from '../../kit/patterns';
-import { createCircle } from '../../kit/shapes';
+import { createArc, createCircle } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { createOpenSky, fitSubject } from './openSky';
@@ -19,40 +19,41 @@ const CRANE_SIZE = {
   haloPlacement: { x: -62, y: 0, scale: 0.86 },
 };
 /** A higher summit would show the foot of the mountain above the clouds. */
-const MIN_SUMMIT_Y = 690;
-const SUMMIT_CLEARANCE = 220;
+const MIN_SUMMIT_Y = 700;
+const SUMMIT_CLEARANCE = 230;
 
 const SUN_PATTERNS: ScenePart[] = [
-  { detailPathData: 'M180 -96H40M180 -66H-10M180 -36H90' },
-  { solidPathData: createDots(getRadialPlacements({ count: 30, radius: 152 })) },
-  { parts: [placeElement(mistBand, { x: 110, y: -70, scale: 0.8, isMirrored: true })] },
+  { detailPathData: 'M196 -116H50M196 -86H10M196 -56H100' },
+  { solidPathData: createDots(getRadialPlacements({ count: 30, radius: 168 })) },
+  { detailPathData: [168, 148].map((radius) => createArc({ radius, startAngle: -130, endAngle: -14 })) },
 ];
 
 const MOUNTAIN_RANGES: ScenePart[][] = [
   [placeElement(snowyPeak, { x: 590 })],
   [
-    placeElement(mountain, { x: 660, y: 280 }),
-    placeElement(mountain, { x: 480, y: 345, scale: 0.95, isMirrored: true }),
+    placeElement(mountain, { x: 650, y: 272 }),
+    placeElement(mountain, { x: 484, y: 304, scale: 0.95, isMirrored: true }),
   ],
 ];
 
-function createMountainsInCloud({ random, frame }: SceneContext, cranePlacement: Focus): ScenePart[] {
+function createMountains({ random }: SceneContext, cranePlacement: Focus): ScenePart {
   const summitY = Math.max(MIN_SUMMIT_Y, cranePlacement.y + SUMMIT_CLEARANCE * cranePlacement.scale);
+  return placeElement({ parts: random.pickItem(MOUNTAIN_RANGES) }, { y: summitY });
+}
+
+function createCloudBanks({ random, frame }: SceneContext): ScenePart {
   const billows = { random, billowWidth: 100 };
-  const cloudBanks: ScenePart[] = [
+  const parts: ScenePart[] = [
     { ...createCloudBank('M-50 836C120 846 270 860 320 970', billows), paletteSlot: 'rose' },
     createCloudBank('M-50 950C300 926 700 956 1050 960', billows),
   ];
-  return [
-    placeElement({ parts: random.pickItem(MOUNTAIN_RANGES) }, { y: summitY }),
-    placeElement({ parts: cloudBanks }, { y: frame.bottom - PAGE_SIZE }),
-  ];
+  return placeElement({ parts }, { y: frame.bottom - PAGE_SIZE });
 }
 
 /** The sprigs and the border both occupy the corner, so either replaces the pine. */
 function createCornerPine({ bodyAreas }: SceneContext): ScenePart[] {
   const isCornerOccupied = bodyAreas.includes('hands') || bodyAreas.includes('whole_body');
-  return isCornerOccupied ? [] : [placeElement({ ...pineBough, minDensity: 0.2 }, { x: PAGE_SIZE + 20, y: PAGE_SIZE })];
+  return isCornerOccupied ? [] : [placeElement({ ...pineBough, minDensity: 0.2 }, { x: 950, y: 940 })];
 }
 
 /** The disc frames the head of the crane, and the cloud hides its foot. */
@@ -60,13 +61,13 @@ function createSunBehindCloud({ random }: SceneContext): ScenePart {
   const sun: SceneElement = {
     accessibilityLabel: 'Sun',
     paletteSlot: 'coral',
-    pathData: createCircle({ radius: 172 }),
+    pathData: createCircle({ radius: 188 }),
     ...random.pickItem(SUN_PATTERNS),
   };
   return {
     parts: [
-      placeElement(sun, { x: 228, y: -78 }),
-      placeElement({ ...scrollCloud, isOptional: true }, { x: 298, y: 92, scale: 0.86 }),
+      placeElement(sun, { x: 208, y: -56 }),
+      placeElement({ ...scrollCloud, isOptional: true }, { x: 298, y: 128, scale: 0.86 }),
     ],
   };
 }
@@ -86,7 +87,7 @@ export const craneAboveClouds: Composition = {
         canLeavePage: true,
       }),
       backdrop: bodyAreas.includes('chest') ? [] : [placeElement(createSunBehindCloud(context), placement)],
-      scenery: [...createMountainsInCloud(context, placement), ...createCornerPine(context)],
+      scenery: [createMountains(context, placement), ...createCornerPine(context), createCloudBanks(context)],
       foreground: [placeElement({ ...createFlyingCrane(random), isSubject: true }, placement)],
     };
   },
