@@ -4,7 +4,7 @@ import { getChroma, type Lab } from '../colour/lab';
 const LIGHTNESS_OFFSET = 30;
 const REFERENCE_LIGHTNESS = 50;
 const SATURATION_WEIGHT = 0.8;
-const HUE_WEIGHT = 2.8;
+const HUE_WEIGHT = 2.3;
 
 /** Below this, a colour is too grey to have shades that can be told from other greys. */
 const MIN_SHADE_CHROMA = 8;

@@ -19,6 +19,7 @@ const MAX_EYE_RADIUS = 0.2;
 
 const MIN_PUPIL_ENCLOSURE = 0.8;
 const MIN_PUPIL_RADIUS_CELLS = 3;
+const MAX_PUPIL_WIDTH_RATIO = 1.4;
 const MAX_PUPIL_SIZE_RATIO = 1.7;
 const MIN_PUPIL_DISTANCE_RADII = 5;
 const MAX_PUPIL_DISTANCE_RADII = 16;
@@ -87,6 +88,7 @@ function isCentredOnEvenCoat(face: Face, lightness: SummedAreaTable): boolean {
 export function findPupilPairs(spots: DarkSpot[], lightness: SummedAreaTable): Face[] {
   const pupils = spots
     .filter((spot) => spot.enclosure >= MIN_PUPIL_ENCLOSURE && getMeanRadius(spot) >= MIN_PUPIL_RADIUS_CELLS)
+    .filter(({ radiusX, radiusY }) => radiusX <= MAX_PUPIL_WIDTH_RATIO * radiusY)
     .sort((first, second) => getMeanRadius(second) - getMeanRadius(first));
   return pupils
     .flatMap((leftEye) =>

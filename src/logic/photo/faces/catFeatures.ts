@@ -1,4 +1,4 @@
-import { maxBy, mean, meanBy, range } from 'es-toolkit';
+import { inRange, maxBy, mean, meanBy, range } from 'es-toolkit';
 
 import type { Point } from '../../../types/geometry';
 import type { Lab } from '../../colour/lab';
@@ -25,7 +25,11 @@ const NOSE_CENTRES = listPoints([-0.3, 0.3], [0.55, 1.05]);
 const NOSE_PROBE_OFFSETS = listPoints([-0.06, 0.06], [-0.06, 0.06], 0.06);
 const NOSE_RADIUS_X = 0.17;
 const NOSE_RADIUS_Y = 0.12;
-const MIN_NOSE_REDNESS_OVER_COAT = 7;
+const NOSE_SURROUND_OFFSETS = range(0, 360, 45).map((angle) => getPolarPoint({ x: 0, y: 0 }, angle, 0.33));
+
+/** How much redder than its surround a nose is. Anything redder still is paint or a light. */
+const MIN_NOSE_REDNESS = 5;
+const MAX_NOSE_REDNESS = 25;
 
 function traceDarkestLoop(
   pupil: Ellipse,
@@ -59,7 +63,7 @@ export function traceIrises(pupils: Ellipse[], coatColour: Lab, colours: ColourG
     : [];
 }
 
-/** Returns the reddest spot of the muzzle, in cells, if it is clearly redder than the coat. */
+/** Returns the reddest spot of the muzzle, in cells, if it is clearly redder than the coat around it. */
 export function findPinkNose(face: Face, coatColour: Lab, { stride, a }: ColourGrid): Ellipse | null {
   const getRedness = ({ x, y }: Point) =>
     meanBy(
@@ -67,7 +71,11 @@ export function findPinkNose(face: Face, coatColour: Lab, { stride, a }: ColourG
       (offset) => a[getNearestCellIndex(convertFromFaceCoordinates(face, x + offset.x, y + offset.y), stride)],
     );
   const centre = maxBy(NOSE_CENTRES, getRedness);
-  if (!centre || getRedness(centre) < coatColour.a + MIN_NOSE_REDNESS_OVER_COAT) {
+  if (!centre) {
+    return null;
+  }
+  const surround = NOSE_SURROUND_OFFSETS.map(({ x, y }) => getRedness({ x: centre.x + x, y: centre.y + y }));
+  if (!inRange(getRedness(centre) - Math.max(coatColour.a, mean(surround)), MIN_NOSE_REDNESS, MAX_NOSE_REDNESS)) {
     return null;
   }
   const eyeDistance = getEyeDistance(face);

@@ -77,6 +77,10 @@ describe('an animal', () => {
     expect(Math.round(meanBy(leftIris, (point) => getDistance(point, { x: 78, y: 100 })))).toBe(22);
   });
 
+  it('has no nose where the muzzle is as red as paint', async () => {
+    expect((await findAnimal(drawCat('#FF2010'))).nose).toBeNull();
+  });
+
   it('may have a pink nose', async () => {
     expect((await findAnimal(drawCat())).nose?.isDark).toBe(false);
   });

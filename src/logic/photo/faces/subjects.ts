@@ -13,7 +13,7 @@ import { traceFaceOutline } from './faceOutline';
 import { createFacePatch, type FacePatch } from './facePatch';
 import { doFacesOverlap, findFaces, type FaceMatch } from './findFaces';
 import { findLandmarks, type Landmarks } from './landmarks';
-import { hasSmoothSkin, isPerson, measureSymmetry } from './verification';
+import { hasSmoothSkin, isCoatColour, isPerson, measureSymmetry } from './verification';
 
 export interface Person {
   kind: 'person';
@@ -70,7 +70,8 @@ function identifyPupils(face: Face, colours: ColourGrid, spots: DarkSpot[]): Ani
   const animal = createAnimal(face, colours, spots);
   const isSymmetrical = measureSymmetry(createFacePatch(face, colours)) >= MIN_ANIMAL_SYMMETRY;
   const signs = [animal.irises.length > 0, animal.nose !== null, isSymmetrical];
-  return signs.filter(Boolean).length >= MIN_ANIMAL_SIGN_COUNT ? animal : null;
+  const hasEnoughSigns = signs.filter(Boolean).length >= MIN_ANIMAL_SIGN_COUNT;
+  return hasEnoughSigns && isCoatColour(measureSkinColour(face, colours)) ? animal : null;
 }
 
 function identifyPerson(match: FaceMatch, patch: FacePatch, colours: ColourGrid): Person | null {

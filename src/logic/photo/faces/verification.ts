@@ -21,6 +21,7 @@ const CUES = {
 };
 /** Only a black-and-white photo has a surface this neutral. */
 const MAX_MONOCHROME_CHROMA = 0.5;
+const MIN_COAT_WARMTH = -3;
 const MAX_SKIN_ROUGHNESS = 0.25;
 const MIN_CONFIDENCE = 0.12;
 /** A match this clear needs no brows or skin colour, which a fringe or coloured light can hide. */
@@ -49,6 +50,11 @@ function measureRoughness({ tones }: FacePatch): number {
 /** A cheap first test that rules out fur, foliage and machinery. */
 export function hasSmoothSkin(patch: FacePatch): boolean {
   return measureRoughness(patch) <= MAX_SKIN_ROUGHNESS;
+}
+
+/** Fur is grey or warm, never green or blue. */
+export function isCoatColour({ a, b }: Lab): boolean {
+  return Math.min(a, b) >= MIN_COAT_WARMTH;
 }
 
 /** Skin of every tone has much the same hue. */

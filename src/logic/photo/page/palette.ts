@@ -31,7 +31,7 @@ const NEAR_GREY_CHROMA_SCALE = 1.5;
 /** Averaging greys a colour; this restores some of what the eye sees in the photo. */
 const SWATCH_CHROMA_SCALE = 1.1;
 const MEDIAN_ITERATION_COUNT = 2;
-const CLUSTER_LIMITS = { minClusterCount: 5, maxClusterCount: PALETTE_SIZE, minDeltaE: 8.5 };
+const CLUSTER_LIMITS = { minClusterCount: 5, maxClusterCount: PALETTE_SIZE, minDeltaE: 7 };
 
 function scaleChroma({ lightness, a, b }: Lab, factor: number): Lab {
   return { lightness, a: a * factor, b: b * factor };

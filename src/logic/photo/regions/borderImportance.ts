@@ -31,7 +31,7 @@ const SQUARE_PERIMETER_RATIO = 4;
 const TEXTURE_MAGNITUDE = 6;
 
 /** Regions thinner than this on average are usually highlights, shadows or ragged texture. */
-const FULL_THICKNESS_CELLS = 5;
+const FULL_THICKNESS_CELLS = 4;
 
 /** Returns a smooth minimum of the three values. */
 function getEffectiveArea(firstArea: number, secondArea: number, limit: number): number {

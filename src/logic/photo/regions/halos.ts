@@ -6,12 +6,12 @@ import { getMeanColour } from '../colourClusters';
 import { getThickness, type RegionNode } from './regionGraph';
 
 const MAX_HALO_THICKNESS_CELLS = 8;
-const MIN_HALO_ELONGATION = 3;
-const MIN_SIDE_SHARE = 0.2;
+const MIN_HALO_ELONGATION = 4;
+const MIN_SIDE_SHARE = 0.3;
 /** The detour through the region's colour, from one side's colour to the other's, is at most this much longer. */
 const MAX_BLEND_DETOUR_RATIO = 1.2;
 /** A real stripe has a contour along both sides. */
-const MAX_HALO_SUPPORT = 0.85;
+const MAX_HALO_SUPPORT = 0.6;
 
 /** Returns whether a region is only the blurred edge between a lighter and a darker area. */
 export function isHalo(node: RegionNode): boolean {
