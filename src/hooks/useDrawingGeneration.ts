@@ -19,7 +19,7 @@ export function useDrawingGeneration() {
   const { data: checkIn } = useQuery({
     queryKey: ['pendingCheckIn'],
     queryFn: () => getPendingCheckIn(runtime),
-    placeholderData: runtime.pendingInputs.getState().checkIn,
+    placeholderData: runtime.pendingInputs.getState().checkIns.at(-1),
     gcTime: 0,
   });
   const {

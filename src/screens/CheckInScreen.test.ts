@@ -143,6 +143,17 @@ describe('when the disk is full', () => {
     expect(screen.getByText('Not enough space to save')).toBeOnTheScreen();
   });
 
+  it('keeps the unsaved check-in when another one is completed', async () => {
+    const { store } = await checkInOnFullDisk();
+    await pressControl('Close');
+    store.setDiskFull(false);
+
+    await completeCheckIn();
+    await pressControl('Back');
+
+    expect(screen.getByText('Waiting for its picture')).toBeOnTheScreen();
+  });
+
   it('keeps the answers for Retry', async () => {
     const { store } = await checkInOnFullDisk();
     store.setDiskFull(false);

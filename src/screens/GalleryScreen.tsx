@@ -46,7 +46,8 @@ function GalleryContent() {
       <MonthFilter months={months.data ?? []} selectedMonth={selectedMonth} today={today} onSelect={setSelectedMonth} />
       {summaries.data ? (
         <GalleryGrid
-          key={selectedMonth}
+          // Another month or a new first piece starts the list again from the top.
+          key={`${selectedMonth}/${summaries.data.pages[0][0]?.id}`}
           pages={summaries.data.pages}
           today={today}
           onEndReached={() => void summaries.fetchNextPage({ cancelRefetch: false })}

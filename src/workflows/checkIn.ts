@@ -8,17 +8,22 @@ import { saveNewDrawing } from './saveNewDrawing';
 
 /** Holds the answers in memory, where they survive a failed write, until `generatePendingDrawing` succeeds. */
 export function submitCheckIn({ pendingInputs, services }: Runtime, answers: CheckInAnswers): void {
-  pendingInputs.setState({ checkIn: { ...answers, ...createTimestamp(new Date()), id: services.createId() } });
+  const checkIn = { ...answers, ...createTimestamp(new Date()), id: services.createId() };
+  pendingInputs.setState(({ checkIns }) => ({ checkIns: [...checkIns, checkIn] }));
+}
+
+function removeSubmittedCheckIn({ pendingInputs }: Runtime, checkInId: string): void {
+  pendingInputs.setState(({ checkIns }) => ({ checkIns: checkIns.filter(({ id }) => id !== checkInId) }));
 }
 
 /** Returns the newest check-in that has no drawing, whether or not it has been stored. */
 export async function getPendingCheckIn({ pendingInputs, store }: Runtime): Promise<CheckIn | null> {
-  return pendingInputs.getState().checkIn ?? (await store.getPendingCheckIn());
+  return pendingInputs.getState().checkIns.at(-1) ?? (await store.getPendingCheckIn());
 }
 
-export async function discardPendingCheckIn({ pendingInputs, store }: Runtime, checkInId: string): Promise<void> {
-  await store.deletePendingCheckIn(checkInId);
-  pendingInputs.setState({ checkIn: null });
+export async function discardPendingCheckIn(runtime: Runtime, checkInId: string): Promise<void> {
+  await runtime.store.deletePendingCheckIn(checkInId);
+  removeSubmittedCheckIn(runtime, checkInId);
 }
 
 /** Stores the pending check-in, then its drawing. Returns the drawing's id, or null when no check-in is pending. */
@@ -38,6 +43,6 @@ export async function generatePendingDrawing(runtime: Runtime): Promise<string |
     seed: scene.seed,
     sentence: createSentence(checkIn, scene.seed),
   });
-  runtime.pendingInputs.setState({ checkIn: null });
+  removeSubmittedCheckIn(runtime, checkIn.id);
   return drawingId;
 }

@@ -11,7 +11,7 @@ export async function deleteAllData({ services, store, progressStore, pendingInp
   await deleteTemporaryFiles(services);
   await store.deleteAllData();
   progressStore.getState().removeAllEntries();
-  pendingInputs.setState({ checkIn: null, photo: null });
+  pendingInputs.setState({ checkIns: [], photo: null });
   // Clearing flags writes a file, which on a full disk succeeds only after the deletions.
   await services.flags.clearFlags();
 }

@@ -11,7 +11,8 @@ import { deleteExports } from './shareDrawing';
 
 /** Inputs that are waiting to become a drawing. They are kept out of route parameters, which any link can set. */
 export interface PendingInputs {
-  checkIn: CheckIn | null;
+  /** Oldest first. There are several only when storing them has failed. */
+  checkIns: CheckIn[];
   photo: ImageFile | null;
 }
 
@@ -47,6 +48,6 @@ export async function startRuntime(services: Services, openStore: () => Promise<
     typeface,
     initialTabName: tabName ?? null,
     progressStore: createProgressStore(store),
-    pendingInputs: createStore<PendingInputs>(() => ({ checkIn: null, photo: photo ?? null })),
+    pendingInputs: createStore<PendingInputs>(() => ({ checkIns: [], photo: photo ?? null })),
   };
 }
