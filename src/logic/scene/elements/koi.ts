@@ -59,7 +59,6 @@ const MARKING_FACTORIES: Record<KoiMarking, (mapToBody: (point: Point) => Point)
   scales: (mapToBody) => [
     { maxDensity: 0.35, detailPathData: createOpenScales(mapToBody) },
     {
-      name: 'scale',
       minDensity: 0.35,
       linePathData: warpPath(
         createScales({ left: -72, top: -4, right: 48, bottom: 226 }, { width: 48, depth: 30 }),
@@ -89,7 +88,7 @@ const MARKING_FACTORIES: Record<KoiMarking, (mapToBody: (point: Point) => Point)
       );
     const frill = createScallops('M-84 -22Q0 26 84 -22', { width: 35, height: -12 });
     return [
-      { name: 'band', ...createDividers(mapRows(frill, [56, 114, 172, 230]), 0.2) },
+      createDividers(mapRows(frill, [56, 114, 172, 230]), 0.2),
       {
         solidPathData: mapRows(
           createDots([

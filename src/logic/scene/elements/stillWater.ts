@@ -4,9 +4,9 @@ import { PAGE_SIZE } from '../../../types/lineArt';
 import type { SceneContext } from '../composition';
 import { getPointsAlong } from '../kit/alongPath';
 import { closeBelow, createContour } from '../kit/contours';
-import { placePath, repeatPath } from '../kit/paths';
+import { joinIntoShape, placePath, repeatPath } from '../kit/paths';
 import { getGridPoints, getRadialPlacements } from '../kit/patterns';
-import { createArc, createCircle, createEllipse } from '../kit/shapes';
+import { createArc, createEllipse } from '../kit/shapes';
 import { placeElement, type PathSource, type SceneElement, type ScenePart } from '../sceneElement';
 
 const RING_ASPECT_RATIO = 0.26;
@@ -63,7 +63,7 @@ function createFanArc(radius: number): PathSource {
 }
 
 const waveFan: ScenePart = {
-  pathData: createCircle({ radius: FAN_RADIUS }),
+  pathData: joinIntoShape(createArc({ radius: FAN_RADIUS, startAngle: -205, endAngle: 25 })),
   parts: [
     { maxDensity: 0.8, detailPathData: [83, 62, 41].map(createFanArc) },
     { minDensity: 0.8, linePathData: createFanArc(68), detailPathData: createFanArc(46) },

@@ -9,13 +9,13 @@ interface WaterfallOptions {
   bottomWidth: number;
   height: number;
   /** How far to the right of the lip the water lands. */
-  drift?: number;
+  drift: number;
+  /** From this density each ribbon is a region; never by default. */
+  splitDensity?: number;
 }
 
 const RIBBON_WIDTH = 48;
 const DROPLET_SPACING = 20;
-/** From this density each ribbon is a region. */
-const DIVIDED_DENSITY = 0.8;
 /** The fractions of the drop that successive streaks span. */
 const STREAK_SPANS = [
   [0.1, 0.34],
@@ -24,7 +24,8 @@ const STREAK_SPANS = [
 ];
 
 /** Returns a sheet of water that curves over a lip at the origin and falls in ribbons. */
-export function createWaterfall({ topWidth, bottomWidth, height, drift = 0 }: WaterfallOptions): SceneElement {
+export function createWaterfall(options: WaterfallOptions): SceneElement {
+  const { topWidth, bottomWidth, height, drift, splitDensity = Infinity } = options;
   // `position` runs from -0.5 at the left edge to 0.5 at the right.
   const createFlowLine = (position: number) => {
     const getX = (spread: number) => interpolateNumber(position * topWidth, position * bottomWidth + drift, spread);
@@ -48,7 +49,7 @@ export function createWaterfall({ topWidth, bottomWidth, height, drift = 0 }: Wa
     pathData: joinIntoShape(createFlowLine(-0.5), reversePath(createFlowLine(0.5)), lip),
     detailPathData: streaks.map(({ line }) => line),
     solidPathData: streaks.map(({ droplets }) => droplets),
-    parts: [createDividers(edges.slice(1, -1).map(createFlowLine), DIVIDED_DENSITY)],
+    parts: [createDividers(edges.slice(1, -1).map(createFlowLine), splitDensity)],
   };
 }
 

@@ -30,7 +30,10 @@ function createPlunge([boulder, otherBoulder]: SceneElement[]): ScenePart[] {
     placeElement(boulder, { x: 490, y: 310, scale: 0.9 }),
     placeElement(otherBoulder, { x: -270, y: 320, scale: 1.15, scaleY: 1.1 }),
     placeElement(boulder, { x: 270, y: 320, scale: 1.15, scaleY: 1.05, isMirrored: true }),
-    placeElement(createWaterfall({ topWidth: 240, bottomWidth: 440, height: 500, drift: 30 }), { x: -10, y: -180 }),
+    placeElement(createWaterfall({ topWidth: 240, bottomWidth: 440, height: 500, drift: 30, splitDensity: 0.65 }), {
+      x: -10,
+      y: -180,
+    }),
     placeElement(foamBillow, { x: 150, y: 318, scale: 0.92 }),
     placeElement(foamBillow, { x: -104, y: 330 }),
   ];
@@ -66,7 +69,7 @@ function createSkyline(context: SceneContext): ScenePart[] {
     [placeElement(mountain, { x: -80, y: -130, scale: 0.85 })],
   ]);
   return [
-    ...omitForAreas(context, ['head', 'throat'], distantView),
+    ...omitForAreas(context, ['head', 'throat', 'not_sure'], distantView),
     placeElement({ ...fir, isOptional: true }, { x: -430, y: 10 }),
     placeElement(
       { ...random.pickItem([gardenPine, placeElement(fir, { y: 24 })]), isOptional: true },

@@ -2,6 +2,7 @@ import { getCountForDensity, type Composition, type Focus, type SceneContext } f
 import { flatRock } from '../../elements/boulders';
 import { createHeron } from '../../elements/heron';
 import { iris } from '../../elements/iris';
+import { mountain } from '../../elements/land';
 import { bulrush } from '../../elements/plants';
 import { createPebbles } from '../../elements/riverStones';
 import { createCurrents, createWaveFans } from '../../elements/stillWater';
@@ -12,24 +13,29 @@ import { CLARITY_MOTIFS } from './clarityMotifs';
 import { CLEAR_SKY, createHazySun, getUprightPlacement, hasAnyArea, omitForAreas } from './waterside';
 
 const HERON_HEIGHT = 600;
+const BANK_PLANTS: ScenePart[] = [
+  { ...iris, isOptional: true },
+  placeElement({ ...bulrush, isOptional: true }, { scaleX: 1.05, scaleY: 1.3 }),
+];
 
 /** The tall plant stands under the beak and the short one beyond the tail. */
-function createBankPlants(context: SceneContext, waterY: number): ScenePart[] {
+function createBankPlants(context: SceneContext, waterY: number): { tallPlant: ScenePart; shortPlant: ScenePart } {
   const { random, frame } = context;
-  const [tallPlant, shortPlant] = random.shuffleItems([iris, placeElement(bulrush, { scaleY: 1.3, scaleX: 1.05 })]);
+  const [firstPlant, secondPlant] = random.shuffleItems(BANK_PLANTS);
   const tallScale = hasAnyArea(context, 'throat', 'chest') ? 0.86 : 1.02;
-  return [
-    placeElement({ ...tallPlant, isOptional: true }, { x: frame.left + 116, y: waterY + 40, scale: tallScale }),
-    ...omitForAreas(
-      context,
-      ['whole_body', 'not_sure'],
-      [
-        placeElement(
-          { ...shortPlant, minDensity: 0.2, isOptional: true },
-          { x: frame.right - 96, y: waterY + 70, scale: 0.86, isMirrored: true },
-        ),
-      ],
+  return {
+    tallPlant: placeElement(firstPlant, { x: frame.left + 116, y: waterY + 40, scale: tallScale }),
+    shortPlant: placeElement(
+      { ...secondPlant, minDensity: 0.2 },
+      { x: frame.right - 96, y: waterY + 70, scale: 0.86, isMirrored: true },
     ),
+  };
+}
+
+function createMountainSunrise(context: SceneContext): ScenePart[] {
+  return [
+    ...createHazySun(context, { x: -292, y: -176, radius: 110 }),
+    placeElement(mountain, { x: -292, y: 36, scale: 0.9 }),
   ];
 }
 
@@ -62,13 +68,19 @@ export const heronStream: Composition = {
     const maxStrandCount = hasAnyArea(context, 'whole_body', 'not_sure') ? 2 : 3;
     const strandCount = getCountForDensity(density, 1, maxStrandCount);
     const willow = placeElement(createWillowStrands(strandCount), { x: frame.right, y: frame.top, isMirrored: true });
+    const { tallPlant, shortPlant } = createBankPlants(context, farWaterY);
+    const hasMountain = !hasAnyArea(context, 'chest', 'hands', 'not_sure') && random.getBoolean(0.45);
+    const distantView = hasMountain
+      ? createMountainSunrise(context)
+      : createHazySun(context, { x: 44, y: -205, radius: 258 });
 
     return {
       background: CLEAR_SKY,
-      backdrop: [placeElement({ parts: createHazySun(context, { x: 44, y: -205, radius: 258 }) }, feet)],
+      backdrop: [placeElement({ parts: distantView }, feet)],
       scenery: [
         ...omitForAreas(context, ['head', 'throat', 'chest'], [willow]),
-        ...createBankPlants(context, farWaterY),
+        ...(hasMountain ? [] : [tallPlant]),
+        ...omitForAreas(context, ['whole_body', 'not_sure'], [shortPlant]),
         createCurrents(context, { top: farWaterY, bottom: farWaterY + 60 }),
         placeElement(createPerch(context), feet),
         createNearWater(context, feet),

@@ -22,20 +22,20 @@ const BANK_STONES = [
   { x: 58, y: 54, radiusX: 96, radiusY: 86, rotation: 140 },
   { x: 250, y: 40, radiusX: 72, radiusY: 56, rotation: 10 },
   { x: 44, y: 236, radiusX: 68, radiusY: 58, rotation: 70 },
-  { x: 166, y: 176, radiusX: 46, radiusY: 34, rotation: -44 },
-  { x: 392, y: 18, radiusX: 48, radiusY: 38, rotation: -20 },
+  { x: 166, y: 176, radiusX: 46, radiusY: 34, rotation: -44, isOptional: true },
+  { x: 392, y: 18, radiusX: 48, radiusY: 38, rotation: -20, isOptional: true },
   { x: 20, y: 372, radiusX: 46, radiusY: 38, rotation: 100, minDensity: 0.2, isOptional: true },
 ];
 
 function createLilyCluster({ random }: SceneContext): ScenePart {
   return {
     parts: [
-      placeElement(createLilyPad({ radius: 168, splitDensity: 0.6 }), {
+      placeElement(createLilyPad({ radius: 156, splitDensity: 0.6 }), {
         x: 112,
         y: 116,
         rotation: random.getNumber(-60, -40),
       }),
-      placeElement(starWaterLily, { x: 112, y: 116, scale: 0.8, rotation: random.getNumber(0, 60) }),
+      placeElement(starWaterLily, { x: 108, y: 108, scale: 0.76, rotation: random.getNumber(0, 60) }),
     ],
   };
 }
@@ -43,7 +43,7 @@ function createLilyCluster({ random }: SceneContext): ScenePart {
 function createBanks(context: SceneContext): ScenePart[] {
   const { left, top, right, bottom } = context.frame;
   const createStones = () => createPebbles(context.random, BANK_STONES);
-  const lowerRight = hasAnyArea(context, 'hands') ? createStones() : createLilyCluster(context);
+  const lowerRight = hasAnyArea(context, 'hands', 'whole_body') ? createStones() : createLilyCluster(context);
   return [
     placeElement(createStones(), { x: left, y: bottom, rotation: -90 }),
     placeElement(lowerRight, { x: right, y: bottom, rotation: 180 }),
@@ -74,7 +74,7 @@ function createCirclingPair(context: SceneContext): ScenePart {
   const { random } = context;
   const markings = ['scales', random.pickItem(KOI_MARKINGS)] as const;
   // The tails make the pair wider than it is tall, so it turns upright beside the drifting leaves.
-  const rotation = random.getNumber(16, 32) + (hasAnyArea(context, 'not_sure') ? 90 : 0);
+  const rotation = random.getNumber(6, 18) + (hasAnyArea(context, 'not_sure') ? 100 : 0);
   return {
     isSubject: true,
     parts: markings.map((marking, index) =>

@@ -11,7 +11,7 @@ import { createDots, createRays, getRadialPlacements } from '../../kit/patterns'
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { CLARITY_MOTIFS } from './clarityMotifs';
-import { CLEAR_SKY, createOpenWater, hasAnyArea, MAX_SUBJECT_X, omitForAreas, placeInCorner } from './waterside';
+import { CLEAR_SKY, createOpenWater, hasAnyArea, omitForAreas, placeInCorner } from './waterside';
 
 const LONG_RAY_FAN = { count: 5, startAngle: -116, endAngle: -64 };
 const SHORT_RAY_FAN = { count: 6, startAngle: -122.5, endAngle: -57.5 };
@@ -48,7 +48,7 @@ function getLotusPlacement(context: SceneContext): Focus {
     return { ...focus, y: focus.y + 30 };
   }
   return {
-    x: hasAnyArea(context, 'not_sure') ? MAX_SUBJECT_X : 490,
+    x: hasAnyArea(context, 'not_sure') ? 550 : 490,
     y: 490,
     scale: hasAnyArea(context, 'hands') ? 0.94 : 1.06,
   };
@@ -86,7 +86,7 @@ function createStonePath(context: SceneContext): ScenePart {
   ];
   const smallLotus = [
     placeElement(createLilyPad({ radius: 124, aspectRatio: 0.42 }), { x: 160, y: -76 }),
-    placeElement(lotus, { x: 160, y: -80, scale: 0.86 }),
+    placeElement(lotus, { x: 160, y: -64, scale: 0.86 }),
   ];
   const middleStones = [
     placeElement(steppingStone, { x: 400, y: -112, scale: 0.88, isMirrored: true }),
@@ -110,7 +110,7 @@ export const lotusGarden: Composition = {
       y: 166,
       scaleY: 1.5,
     });
-    const pad = placeElement(createLilyPad({ radius: 262, aspectRatio: 0.44, splitDensity: 0.3 }), {
+    const pad = placeElement(createLilyPad({ radius: 262, aspectRatio: 0.44, splitDensity: 0.6 }), {
       y: 146,
       isMirrored: true,
     });

@@ -13,7 +13,7 @@ export const CLEAR_SKY: SceneElement = { accessibilityLabel: 'Sky', paletteSlot:
 const UPRIGHT_SUBJECT_TOPS: Record<BodyArea, number> = {
   head: 186,
   throat: 200,
-  chest: 220,
+  chest: 210,
   stomach: 80,
   hands: 90,
   whole_body: 40,
@@ -27,7 +27,7 @@ export const MAX_SUBJECT_X = 590;
 /** A heap in the lower left corner, from back to front. `y` is measured from the bottom of the frame. */
 const CORNER_PEBBLES = [
   { x: 44, y: -104, radiusX: 88, radiusY: 56, rotation: 8 },
-  { x: 176, y: -78, radiusX: 66, radiusY: 44, rotation: 14, minDensity: 0.3 },
+  { x: 172, y: -70, radiusX: 70, radiusY: 50, rotation: 14, minDensity: 0.3 },
   { x: 366, y: -14, radiusX: 62, radiusY: 40, rotation: 6, minDensity: 0.5, isOptional: true },
   { x: 244, y: -20, radiusX: 84, radiusY: 50, rotation: -4 },
   { x: 84, y: -26, radiusX: 104, radiusY: 60, rotation: 4 },
