@@ -1,7 +1,7 @@
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
 import { CRESCENT_RADIUS, filigreeCrescent } from '../../elements/celestialCrescents';
-import { smallBlossom } from '../../elements/flowers';
 import { createFullMoon, FULL_MOON_RADIUS, plainFullMoon } from '../../elements/fullMoon';
+import { crocus } from '../../elements/meadowFlowers';
 import { createFern, grassTuft, seedHeads } from '../../elements/plants';
 import { createPolypody } from '../../elements/polypody';
 import { createSleepingFox } from '../../elements/sleepingFox';
@@ -67,7 +67,7 @@ function createGlade({ density }: SceneContext, y: number): SceneElement {
     paletteSlot: 'leaf',
     pathData: closeBelow(`M-40 ${y + 120}Q500 ${y - 130} 1040 ${y + 120}`),
     scatters: [
-      { elements: [smallBlossom], count: getCountForDensity(density, 0, 6), minScale: 0.85, maxRotation: 30 },
+      { elements: [crocus], count: getCountForDensity(density, 0, 6), maxRotation: 12 },
       { elements: [grassTuft, seedHeads], count: 9, clearance: 8 },
     ],
   };

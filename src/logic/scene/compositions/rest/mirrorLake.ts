@@ -2,7 +2,9 @@ import { SUBJECT_RADIUS, type Composition, type SceneContext } from '../../compo
 import { lotus } from '../../elements/flowers';
 import { createFullMoon, FULL_MOON_RADIUS } from '../../elements/fullMoon';
 import { glidingSwan } from '../../elements/glidingSwan';
+import { iris } from '../../elements/iris';
 import { ripple } from '../../elements/land';
+import { createLilyPad } from '../../elements/lilyPads';
 import { createMoonReflection } from '../../elements/moonReflection';
 import { mooredRowingBoat } from '../../elements/mooredRowingBoat';
 import { bulrush } from '../../elements/plants';
@@ -34,7 +36,6 @@ const HILL_RIPPLES = 'M-250 24h150m40 0h120m50 0h140M-170 46h130m60 0h150M-70 68
 const wake: ScenePart = { detailPathData: 'M-200 22C-150 58 140 58 210 20M-120 68Q10 82 130 66' };
 
 const floatingLotus: ScenePart = {
-  isOptional: true,
   detailPathData: 'M-96 -6C-110 30 110 30 96 -6',
   parts: [placeElement(lotus, { scale: 0.9 })],
 };
@@ -46,6 +47,19 @@ const reedBed: ScenePart = {
     placeElement(bulrush, { x: -130, y: 50, scale: 0.95, rotation: -4 }),
   ],
 };
+
+function createWaterPlants({ random, bodyAreas, frame }: SceneContext): ScenePart[] {
+  const lilyPad = placeElement(createLilyPad({ radius: 96, aspectRatio: 0.45, splitDensity: 0.5 }), { y: -20 });
+  const floatingPlant = placeElement(
+    { ...random.pickItem([floatingLotus, lilyPad]), isOptional: true },
+    { x: 640, y: 950 },
+  );
+  const bankPlant = random.getBoolean(0.6) ? reedBed : placeElement(iris, { x: -116, y: 70, scale: 0.92 });
+  // The sprigs of the hands rise from the same corner.
+  return bodyAreas.includes('hands')
+    ? [floatingPlant]
+    : [floatingPlant, placeElement(bankPlant, { x: frame.right, y: frame.bottom })];
+}
 
 function createGrove({ random }: SceneContext, ridge: PathSource, x: number): ScenePart[] {
   const tree = { ...random.pickItem([fir, poplar]), isOptional: true, minDensity: 0.5 };
@@ -93,7 +107,7 @@ export const mirrorLake: Composition = {
   id: 'rest-mirror-lake',
   motifs: REST_MOTIFS,
   createLayout: (context) => {
-    const { random, frame, bodyAreas } = context;
+    const { random } = context;
     const sky = getOpenSky(context, { maxRadius: 380 });
     const radius = Math.min(FULL_MOON_RADIUS, sky.radius * 0.74);
     // The moon moves away from the swan as far as the ornaments allow.
@@ -115,8 +129,7 @@ export const mirrorLake: Composition = {
         ...ridges.flatMap((ridge, index) => createGrove(context, ridge, Math.min(910, summits[index].x))),
         ...hills,
         createLake({ y: shoreY, moon, ridges }),
-        placeElement(floatingLotus, { x: 640, y: 950 }),
-        ...(bodyAreas.includes('hands') ? [] : [placeElement(reedBed, { x: frame.right, y: frame.bottom })]),
+        ...createWaterPlants(context),
       ],
       foreground: [createSwanOrBoat(context)],
     };

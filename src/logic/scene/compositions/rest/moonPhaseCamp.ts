@@ -3,8 +3,8 @@ import { without } from 'es-toolkit';
 import type { Point } from '../../../../types/geometry';
 import { RADIANS_PER_DEGREE } from '../../../geometry/point';
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
-import { smallBlossom } from '../../elements/flowers';
 import { logCabin } from '../../elements/logCabin';
+import { crocus, primrose } from '../../elements/meadowFlowers';
 import { MOON_PHASES } from '../../elements/moonPhases';
 import { grassTuft, seedHeads } from '../../elements/plants';
 import { createRidgeTent, TENT_DOOR_X } from '../../elements/ridgeTent';
@@ -33,13 +33,6 @@ const footpath: SceneElement = {
   paletteSlot: 'cream',
   pathData: 'M-50 -10C-60 50 20 60 -10 110C-30 144 -90 170 -110 300H170C130 200 170 160 150 104C130 56 56 44 50 -10Z',
   parts: [createDividers('M-50 62Q30 70 120 52M-30 106Q60 116 160 98', 0.5)],
-};
-
-const meadowFlower: SceneElement = {
-  accessibilityLabel: 'Flower',
-  linePathData: 'M0 0V56',
-  detailPathData: 'M0 56Q-10 42 -28 42M0 56Q10 42 28 42',
-  parts: [placeElement(smallBlossom, { scale: 0.8 })],
 };
 
 function createPhaseArc(arc: Disc, innerSky: SceneElement): SceneElement {
@@ -73,7 +66,12 @@ function createMeadow(context: SceneContext, door: Point): SceneElement {
     pathData: closeBelow(createContour(context, { y: door.y - 80, amplitude: 10 })),
     parts: context.bodyAreas.includes('stomach') ? [] : [placeElement(footpath, door)],
     scatters: [
-      { elements: [meadowFlower], count: getCountForDensity(context.density, 0, 8), maxRotation: 12, clearance: 8 },
+      {
+        elements: [crocus, placeElement(primrose, { scale: 0.8 })],
+        count: getCountForDensity(context.density, 0, 8),
+        maxRotation: 12,
+        clearance: 8,
+      },
       { elements: [grassTuft, seedHeads], count: 8, clearance: 10 },
     ],
   };
