@@ -48,10 +48,10 @@ const reedBed: ScenePart = {
   ],
 };
 
-function createWaterPlants({ random, bodyAreas, frame }: SceneContext): ScenePart[] {
-  const lilyPad = placeElement(createLilyPad({ radius: 96, aspectRatio: 0.45, splitDensity: 0.5 }), { y: -20 });
+function createWaterPlants({ random, density, bodyAreas, frame }: SceneContext): ScenePart[] {
+  const lilyPad = placeElement(createLilyPad({ radius: 96, aspectRatio: 0.45 }), { y: -20 });
   const floatingPlant = placeElement(
-    { ...random.pickItem([floatingLotus, lilyPad]), isOptional: true },
+    { ...(density > 0.5 || random.getBoolean() ? floatingLotus : lilyPad), isOptional: true },
     { x: 640, y: 950 },
   );
   const bankPlant = random.getBoolean(0.6) ? reedBed : placeElement(iris, { x: -116, y: 70, scale: 0.92 });

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import { PAGE_SIZE } from '../../../../types/lineArt';
+import type { Placement } from '../../../geometry/transform';
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
 import { FULL_MOON_RADIUS, plainFullMoon } from '../../elements/fullMoon';
 import { bayLeaf, oakLeaf, roundLeaf, willowLeaf } from '../../elements/leaves';
@@ -37,21 +38,31 @@ const bough: SceneElement = {
 };
 
 function createLeafyBough({ bodyAreas }: SceneContext, leaf: SceneElement): ScenePart {
-  const smallLeaf = placeElement(leaf, { scale: LEAF_SCALE });
-  const twigs: ScenePart = {
-    linePathData: 'M-320 210Q-376 150 -372 8M-340 236Q-290 256 -248 283',
-    parts: [
+  const placeLeaves = (...placements: Placement[]) =>
+    placements.map((placement) => placeElement(leaf, { ...placement, scale: LEAF_SCALE }));
+  const uprightTwig = {
+    linePathData: 'M-320 210Q-376 150 -372 8',
+    parts: placeLeaves(
       { x: -372, y: 10, rotation: -4 },
       { x: -371, y: 70, rotation: -52 },
       { x: -356, y: 146, rotation: -74 },
-      { x: -250, y: 282, rotation: 112 },
-      { x: 344, y: 104, rotation: 16 },
-      { x: 312, y: 152, rotation: 80 },
-      { x: 262, y: 190, rotation: 122 },
-    ].map((placement) => placeElement(smallLeaf, placement)),
+    ),
   };
-  // The sprigs of the hands would tangle with the twigs.
-  return { parts: bodyAreas.includes('hands') ? [bough] : [twigs, bough] };
+  const hangingTwig = {
+    linePathData: 'M-340 236Q-290 256 -248 283',
+    parts: placeLeaves({ x: -250, y: 282, rotation: 112 }),
+  };
+  const tipLeaves = placeLeaves(
+    { x: 344, y: 104, rotation: 16 },
+    { x: 312, y: 152, rotation: 80 },
+    { x: 262, y: 190, rotation: 122 },
+  );
+
+  // The sprigs of the hands would tangle with all the leaves, and the halo with the upright twig.
+  if (bodyAreas.includes('hands')) {
+    return bough;
+  }
+  return { parts: [...(bodyAreas.includes('chest') ? [] : [uprightTwig]), hangingTwig, ...tipLeaves, bough] };
 }
 
 /** Hangs into the top right corner, and leaves the left one to the weather. */
