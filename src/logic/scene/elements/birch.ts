@@ -18,10 +18,12 @@ export const birchLeaf: SceneElement = {
 };
 
 const LEAF_SCALE = 0.7;
+/** The longer stalk keeps the blade clear of its branch. */
+const longStalkedLeaf: ScenePart = { parts: [placeElement({ ...birchLeaf, linePathData: 'M0 22V-24' }, { y: -22 })] };
 
 function placeLeaves(leaves: (Placement & { minDensity?: number })[]): ScenePart[] {
   return leaves.map(({ minDensity, ...placement }) =>
-    placeElement({ ...birchLeaf, minDensity }, { ...placement, scale: LEAF_SCALE }),
+    placeElement({ ...longStalkedLeaf, minDensity }, { ...placement, scale: LEAF_SCALE }),
   );
 }
 
@@ -34,15 +36,15 @@ function createBranch(spine: string, width: number): ScenePart {
 /** 320 long and 200 high. */
 export const risingBirchBough: SceneElement = {
   accessibilityLabel: 'Birch',
-  linePathData: ['M150 -112Q190 -120 228 -112', 'M82 -78Q116 -40 110 50'],
+  linePathData: ['M150 -112Q186 -119 219 -114', 'M82 -78Q116 -40 110 41'],
   parts: [
     ...placeLeaves([
-      { x: 226, y: -113, rotation: 100 },
+      { x: 218, y: -114, rotation: 100 },
       { x: 186, y: -117, rotation: 38, minDensity: 0.35 },
-      { x: 166, y: -115, rotation: 146 },
+      { x: 166, y: -115, rotation: 140 },
       { x: 122, y: -102, rotation: 10 },
-      { x: 110, y: 48, rotation: 184 },
-      { x: 108, y: -10, rotation: 126, minDensity: 0.2 },
+      { x: 110, y: 40, rotation: 182 },
+      { x: 105, y: -22, rotation: 132, minDensity: 0.2 },
     ]),
     createBranch('M0 0C40 -56 84 -98 156 -113', 20),
   ],
@@ -54,8 +56,8 @@ export const birchTwig: SceneElement = {
   parts: [
     ...placeLeaves([
       { x: 122, y: -30, rotation: 92 },
-      { x: 84, y: -27, rotation: 30 },
-      { x: 76, y: -26, rotation: 156 },
+      { x: 90, y: -28, rotation: 40 },
+      { x: 82, y: -27, rotation: 146 },
     ]),
     createBranch('M0 0Q60 -30 124 -30', 10),
   ],
@@ -64,17 +66,17 @@ export const birchTwig: SceneElement = {
 /** Rises 60 to a level stretch, and ends 350 to the right in drooping leaves. */
 export const birchPerch: SceneElement = {
   accessibilityLabel: 'Birch',
-  linePathData: 'M340 -48Q380 -34 390 6',
+  linePathData: 'M340 -48Q386 -32 394 14',
   parts: [
     ...placeLeaves([
-      { x: 390, y: 4, rotation: 172 },
-      { x: 382, y: -16, rotation: 112, minDensity: 0.2 },
+      { x: 394, y: 13, rotation: 174 },
+      { x: 378, y: -23, rotation: 116, minDensity: 0.2 },
     ]),
     createBranch('M0 0C100 -50 250 -78 346 -46', 22),
   ],
 };
 
-const TRUNK_SPINE = 'M0 0C18 -260 -20 -520 2 -1040';
+const MARKED_BARK_SPINE = 'M4 -130C12 -320 -20 -540 2 -1040';
 const TRUNK_OUTLINE =
   'M-84 6C-56 -20 -50 -70 -48 -130C-44 -340 -60 -580 -40 -1040H46C30 -600 56 -340 56 -130C56 -70 60 -20 88 6Q40 12 16 0Q-30 16 -84 6Z';
 const SCARS = [
@@ -82,11 +84,12 @@ const SCARS = [
   'M0 -14Q24 -8 44 -8L26 -1Q50 4 72 3Q36 14 0 10Z',
   'M0 -6Q24 -1 50 0Q26 7 0 6Z',
 ];
+const ROOT_CREASES = 'M16 0Q6 -30 6 -70M-34 -16Q-24 -36 -22 -56';
 const LENTICELS = 'M-8 42Q20 50 46 48M-8 58Q10 63 28 63';
 
 /** Returns a trunk about 100 wide that stands on the origin and is taller than the page. */
 export function createBirchTrunk(random: Random): SceneElement {
-  const markings = getPointsAlong(TRUNK_SPINE, { spacing: 84 }).map(({ x, y }, index) => {
+  const markings = getPointsAlong(MARKED_BARK_SPINE, { spacing: 84 }).map(({ x, y }, index) => {
     const isMirrored = index % 2 === 0;
     const edgeOffset = random.getNumber(54, 64);
     return { x: x + (isMirrored ? edgeOffset : -edgeOffset), y: y + random.getNumber(-44, -20), isMirrored };
@@ -96,7 +99,7 @@ export function createBirchTrunk(random: Random): SceneElement {
     name: 'trunk',
     paletteSlot: 'cream',
     pathData: TRUNK_OUTLINE,
-    detailPathData: repeatPath(LENTICELS, markings),
+    detailPathData: [repeatPath(LENTICELS, markings), ROOT_CREASES],
     parts: [
       { paletteSlot: 'ink', pathData: markings.map((placement) => placePath(random.pickItem(SCARS), placement)) },
     ],

@@ -11,12 +11,12 @@ const FOLIAGE_LAYOUTS = {
   large: {
     leafScale: 1,
     twigs:
-      'M56 -202V-210M82 -152Q114 -162 128 -190M205 -147L211 -155M168 -88Q206 -84 240 -102M266 -33L274 -35M214 2Q244 22 274 30M240 89L247 96M130 32Q152 58 160 98',
+      'M56 -202L55 -216M78 -154Q116 -166 132 -196M205 -147L211 -155M168 -88Q206 -84 240 -102M266 -33L274 -35M214 2Q244 22 274 30M240 89L247 96M130 32Q152 58 160 98',
   },
   medium: {
     leafScale: 0.79,
     twigs:
-      'M56 -206Q54 -218 52 -229M192 -125Q193 -165 183 -203M76 -150Q77 -162 81 -173M207 -149L210 -155M187 -118Q210 -127 235 -131M98 -88Q102 -96 108 -103M272 -38L278 -42M95 -31Q116 -39 138 -42M270 -36Q288 -33 303 -23M193 5Q204 7 215 12M131 25Q137 32 141 40M26 76Q37 79 47 85M244 87L244 94M244 94Q252 97 261 98',
+      'M56 -202Q54 -218 50 -234M66 -166Q90 -188 104 -216M122 -74Q124 -90 126 -108M200 -136Q204 -166 202 -198M206 -148Q224 -160 242 -172M172 -94Q216 -90 256 -106M266 -33Q280 -42 294 -48M228 -8Q262 -2 294 8M196 36Q236 44 272 66M242 91Q248 104 256 120M196 52Q204 84 200 124M106 42Q116 60 117 84',
   },
   small: {
     leafScale: 0.68,
@@ -59,7 +59,7 @@ export const sharedCrown: SceneElement = {
   scatters: [{ elements: [speck], count: 14, minScale: 1.2, clearance: 11 }],
 };
 
-/** Returns 16 large, 28 medium or 36 small leaves for the boughs of `entwinedTrunks`. */
+/** Returns 16 large, 24 medium or 36 small leaves for the boughs of `entwinedTrunks`. */
 export function createEntwinedFoliage(leaf: SceneElement, leafSize: LeafSize): ScenePart {
   const { twigs, leafScale } = FOLIAGE_LAYOUTS[leafSize];
   const half: ScenePart = {

@@ -2,7 +2,7 @@ import type { Random } from '../../random';
 import { createScallops, getPointsAlong } from '../kit/alongPath';
 import { addMirrorImage, joinIntoShape, repeatPath } from '../kit/paths';
 import { createDividers, createDots } from '../kit/patterns';
-import type { SceneElement, ScenePart } from '../sceneElement';
+import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
 const CLOTH_MIDLINE = 'M-170 84Q0 196 170 84';
 const FRINGE_LINE = 'M-186 128C-90 238 90 238 186 128';
@@ -19,8 +19,8 @@ const CLOTH_PATTERNS: ScenePart[] = [
 const pillow: ScenePart = {
   name: 'pillow',
   paletteSlot: 'gold',
-  pathData: 'M-122 96Q-120 26 -100 -16Q-52 -6 6 6Q-6 70 -10 130Z',
-  detailPathData: 'M-100 -16L-86 12M6 6L-20 24',
+  pathData: 'M-124 84C-130 56 -118 20 -112 -18C-90 -8 -50 -22 -20 -4Q-4 2 14 0C4 30 14 80 0 110Z',
+  detailPathData: 'M-112 -18Q-102 6 -86 20M14 0Q-8 14 -20 30',
 };
 
 /** Returns a hammock that hangs from 320 on either side of the origin and sags by 225. */
@@ -29,8 +29,8 @@ export function createHammock(random: Random): SceneElement {
     accessibilityLabel: 'Hammock',
     linePathData: addMirrorImage('M330 -50L228 38'),
     parts: [
-      { name: 'inside', paletteSlot: 'deep', pathData: 'M-232 34C-110 38 110 38 232 34L100 140H-100Z' },
-      pillow,
+      { name: 'inside', paletteSlot: 'deep', pathData: 'M-232 34C-110 48 110 48 232 34L100 140H-100Z' },
+      placeElement(pillow, { x: -6, y: 12, rotation: -14 }),
       {
         name: 'fringe',
         paletteSlot: 'cream',

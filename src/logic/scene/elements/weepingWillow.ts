@@ -56,7 +56,7 @@ export const weepingWillow: SceneElement = {
   parts: [
     trunk,
     placeElement(cascade, { x: -40, y: -520, scaleY: 1.12, isMirrored: true }),
-    placeElement(cascade, { x: 84, y: -546, scaleY: 0.86 }),
+    placeElement(cascade, { x: 84, y: -574, scaleY: 0.8 }),
     placeElement(crown, { x: 22, y: -676 }),
   ],
 };

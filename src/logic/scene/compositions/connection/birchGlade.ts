@@ -26,11 +26,11 @@ const TRUNK_INSETS = { usual: 100, throat: 72, hands: 180, notSure: 290 };
 const NOMINAL_HALF_WIDTH = 350;
 const TRUNK_HALF_WIDTH = 56;
 const DEER_HALF_WIDTH = 322;
-const MIN_PERCH_Y = 590;
-const BOUGH_HEIGHT = 220;
-const PERCH_DROP = 320;
+const PERCH_Y = 596;
+const PERCH_RISE = 56;
+const BOUGH_HEIGHT = 232;
 /** How far down the drifting leaves reach between the trunks. */
-const DRIFT_DEPTH = 140;
+const DRIFT_DEPTH = 120;
 
 function getGlade({ frame, bodyAreas }: SceneContext): Glade {
   const frameInset = frame.left + (bodyAreas.includes('throat') ? TRUNK_INSETS.throat : TRUNK_INSETS.usual);
@@ -44,22 +44,18 @@ function placeOnBothTrunks(part: ScenePart, y: number, { centreX, halfWidth, sca
   return [-1, 1].map((side) => placeElement(part, { x: centreX + side * halfWidth, y, scale, isMirrored: side > 0 }));
 }
 
-function getBoughY({ frame, bodyAreas }: SceneContext, { scale }: Glade): number {
-  return (bodyAreas.includes('not_sure') ? DRIFT_DEPTH : frame.top) + BOUGH_HEIGHT * scale;
-}
-
 /** Pendants take the place of the boughs, and a halo or a canopy leaves room only for twigs. */
-function createBoughs(context: SceneContext, glade: Glade): ScenePart[] {
-  const { frame, bodyAreas } = context;
+function createBoughs({ frame, bodyAreas }: SceneContext, glade: Glade): ScenePart[] {
   if (bodyAreas.includes('throat')) {
     return [];
   }
   if (bodyAreas.includes('chest')) {
-    return bodyAreas.includes('head') ? [] : placeOnBothTrunks(birchTwig, frame.top + 100, glade);
+    return bodyAreas.includes('head') ? [] : placeOnBothTrunks(birchTwig, frame.top + 76, glade);
   }
+  const top = bodyAreas.includes('not_sure') ? DRIFT_DEPTH : frame.top;
   return bodyAreas.includes('head')
     ? placeOnBothTrunks(birchTwig, 350, glade)
-    : placeOnBothTrunks(risingBirchBough, getBoughY(context, glade), glade);
+    : placeOnBothTrunks(risingBirchBough, top + BOUGH_HEIGHT * glade.scale, glade);
 }
 
 function createTrunks({ random, frame }: SceneContext, { centreX, halfWidth }: Glade): ScenePart[] {
@@ -77,12 +73,12 @@ function createUndergrowth({ random, frame, bodyAreas }: SceneContext, glade: Gl
   if (bodyAreas.includes('hands') || bodyAreas.includes('whole_body')) {
     return [];
   }
-  const leaf = placeElement(bayLeaf, { y: -44 });
+  const leaf = placeElement({ ...bayLeaf, isOptional: true }, { y: -44 });
   const parts = [
-    ...[-70, 74, 118].map((rotation) => placeElement(leaf, { rotation })),
+    ...[-30, 28, 100].map((rotation) => placeElement(leaf, { rotation })),
     placeElement(random.pickItem([wildRose, camellia]), { scale: 1.05 }),
   ];
-  return placeOnBothTrunks({ parts, minDensity: 0.2 }, frame.bottom - 50, { ...glade, scale: 1 });
+  return placeOnBothTrunks({ parts, minDensity: 0.2 }, frame.bottom - 62, { ...glade, scale: 1 });
 }
 
 function createDeerView(context: SceneContext, { centreX, halfWidth, scale }: Glade): GladeView {
@@ -90,7 +86,7 @@ function createDeerView(context: SceneContext, { centreX, halfWidth, scale }: Gl
   const meadowY = groundY - 180 * scale;
   const parts = [
     placeElement(stag, { x: -102 }),
-    placeElement(restingDoe, { x: 158, y: 24, isMirrored: true, scale: 0.8 }),
+    placeElement(restingDoe, { x: 156, y: 4, isMirrored: true, scale: 0.8 }),
   ];
   return {
     backdrop: createValleySides(context, { floorY: meadowY, height: 130 * scale }),
@@ -106,13 +102,13 @@ function createDeerView(context: SceneContext, { centreX, halfWidth, scale }: Gl
 
 function createDoveView(context: SceneContext, glade: Glade): GladeView {
   const { centreX, scale } = glade;
-  const perchY = Math.max(MIN_PERCH_Y, getBoughY(context, glade) + PERCH_DROP * scale);
+  const perchY = context.bodyAreas.includes('chest') ? context.focus.y + 50 : PERCH_Y;
   const meadowY = context.frame.bottom - 130;
   return {
-    backdrop: createValleySides(context, { floorY: meadowY, height: 120 }),
+    backdrop: [{ minDensity: 0.2, parts: createValleySides(context, { floorY: meadowY, height: 84 }) }],
     scenery: [
       createMeadow(createContour(context, { y: meadowY, amplitude: 6 }), context),
-      ...placeOnBothTrunks(birchPerch, perchY + 56 * scale, glade),
+      ...placeOnBothTrunks(birchPerch, perchY + PERCH_RISE * scale, glade),
       placeElement({ ...turtleDovePair, isSubject: true }, { x: centreX, y: perchY, scale }),
     ],
   };

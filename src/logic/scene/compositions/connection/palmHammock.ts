@@ -16,9 +16,7 @@ import { getTreePairPlacement } from './treePairPlacement';
 // The beach is drawn around an origin on the sand, midway between the palms.
 
 const PALMS_SIZE = { halfWidth: 480, height: 890, depth: 96, depthWithBed: 280 };
-const SUNSET_HORIZON_Y = -340;
-/** Behind the hammock, which leaves the lanterns against the sky. */
-const DUSK_HORIZON_Y = -136;
+const HORIZON_Y = -340;
 
 const settingSun: SceneElement = {
   accessibilityLabel: 'Setting sun',
@@ -34,23 +32,21 @@ const island: SceneElement = {
   pathData: 'M390 10C430 -10 460 -70 500 -70C530 -70 540 -40 570 -44C620 -60 700 -90 800 10Z',
 };
 
-function createSea(horizonY: number): SceneElement {
-  return {
-    accessibilityLabel: 'Sea',
-    paletteSlot: 'sky',
-    pathData: `M-800 ${horizonY}H800V100H-800Z`,
-    scatters: [{ elements: [ripple], count: 8, minScale: 0.6, clearance: 11 }],
-  };
-}
+const sea: SceneElement = {
+  accessibilityLabel: 'Sea',
+  paletteSlot: 'sky',
+  pathData: `M-800 ${HORIZON_Y}H800V100H-800Z`,
+  scatters: [{ elements: [ripple], count: 8, minScale: 0.6, clearance: 11 }],
+};
 
-/** Returns lanterns at dusk or a sunset. The chest's halo takes the place of the sun. */
+/** Returns lanterns against the sky, or a sunset over the sea. The chest's halo takes the place of the sun. */
 function createEveningView({ random, bodyAreas }: SceneContext): ScenePart[] {
   const hasHalo = bodyAreas.includes('chest');
   if (!hasHalo && random.getBoolean(0.4)) {
-    return [createSea(DUSK_HORIZON_Y), createLanternString('M-296 -470Q0 -340 300 -470')];
+    return [createLanternString('M-296 -470Q0 -340 300 -470')];
   }
   const skyline = [...(hasHalo ? [] : [settingSun]), island, placeElement(island, { isMirrored: true, scaleY: 1.3 })];
-  return [placeElement({ parts: skyline }, { y: SUNSET_HORIZON_Y }), createSea(SUNSET_HORIZON_Y)];
+  return [placeElement({ parts: skyline }, { y: HORIZON_Y }), sea];
 }
 
 function createSand({ density }: SceneContext): SceneElement {
@@ -58,7 +54,7 @@ function createSand({ density }: SceneContext): SceneElement {
     accessibilityLabel: 'Sand',
     paletteSlot: 'cream',
     pathData:
-      'M-800 -170C-640 -220 -500 -180 -360 -100C-230 -26 -140 40 0 40C140 40 230 -16 360 -80C500 -150 640 -210 800 -160V480H-800Z',
+      'M-800 -170C-640 -220 -500 -180 -360 -100C-230 -26 -140 40 0 40C140 40 230 -16 360 -80C500 -150 640 -210 800 -160V600H-800Z',
     scatters: [
       { elements: [stone], count: getCountForDensity(density, 0, 6), minScale: 0.6, clearance: 9 },
       { elements: [grassTuft], count: 2 },
@@ -71,13 +67,12 @@ export const palmHammock: Composition = {
   id: 'connection-palm-hammock',
   motifs: CONNECTION_MOTIFS,
   createLayout: (context) => {
-    const parts = [
-      ...createEveningView(context),
-      placeElement({ ...createHammock(context.random), isSubject: true }, { y: -226 }),
+    const hammockAndPalms = [
+      placeElement(createHammock(context.random), { y: -226 }),
       createPalm('M-280 40C-350 -200 -330 -480 -196 -690'),
       placeElement(createPalm('M-280 40C-346 -180 -336 -430 -240 -630'), { isMirrored: true }),
-      createSand(context),
     ];
+    const parts = [...createEveningView(context), { parts: hammockAndPalms, isSubject: true }, createSand(context)];
     return {
       background: {
         accessibilityLabel: 'Sky',

@@ -2,7 +2,7 @@ import { getCountForDensity, type Composition, type Focus, type SceneContext } f
 import { HEART_OFFSET, HEART_ROOTS, rootHeart, rootlets } from '../../elements/joinedRoots';
 import { stone } from '../../elements/land';
 import { bayLeaf } from '../../elements/leaves';
-import { crocus, primrose } from '../../elements/meadowFlowers';
+import { crocus } from '../../elements/meadowFlowers';
 import { createGinkgo, createOak } from '../../elements/spreadingTrees';
 import { createSpruce } from '../../elements/spruce';
 import { speck } from '../../elements/stars';
@@ -79,7 +79,7 @@ export const sharedRoots: Composition = {
         placeElement(
           {
             parts: [
-              placeElement(context.random.pickItem([sapling, crocus, primrose]), { y: -40, scale: 1.15 }),
+              placeElement(context.random.pickItem([sapling, crocus]), { y: -40, scale: 1.15 }),
               turf,
               ...createTrees(context),
             ],

@@ -5,7 +5,6 @@ import { restingDoe } from '../../elements/deer';
 import { createEntwinedFoliage, entwinedTrunks, sharedCrown, type LeafSize } from '../../elements/entwinedTrees';
 import { tulip, wildRose } from '../../elements/flowers';
 import { bayLeaf, heartLeaf } from '../../elements/leaves';
-import { tulipPlant } from '../../elements/meadowFlowers';
 import { carvedHeart } from '../../elements/woodlandCharms';
 import { createContour } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
@@ -17,7 +16,7 @@ import { getTreePairPlacement } from './treePairPlacement';
 const TREES_SIZE = { halfWidth: 440, height: 885, depth: 96, depthWithBed: 240 };
 /** From the ground to the origin of the crown, and to the centre of the circle that holds the leaves. */
 const CROWN_HEIGHT = 505;
-const FOLIAGE_CIRCLE = { height: 465, radius: 420 };
+const FOLIAGE_CIRCLE = { height: 465, radius: 432 };
 const ROOT_REACH = 236;
 /** In page units. */
 const COMPANION_HALF_WIDTH = 116;
@@ -61,7 +60,7 @@ function createTrees({ random, density, bodyAreas }: SceneContext, ground: Focus
 /** Two of a kind, facing the trunks. */
 function createCompanions({ random, density, frame, bodyAreas }: SceneContext, ground: Focus): ScenePart[] {
   const doe = placeElement(restingDoe, { scale: 0.7 });
-  const companion = density < 0.2 ? doe : random.pickItem([doe, placeElement(songbird, { scale: 0.9 }), tulipPlant]);
+  const companion = density < 0.2 ? doe : random.pickItem([doe, placeElement(songbird, { scale: 0.9 })]);
   const offset = ROOT_REACH * ground.scale + COMPANION_HALF_WIDTH;
   // They come forward onto the meadow unless the stomach bed is there.
   const y = bodyAreas.includes('stomach') ? ground.y + 50 : Math.min(ground.y + 170, frame.bottom - 34);

@@ -16,11 +16,11 @@ export interface TreePairSize {
 
 /** The areas whose ornaments stand beside or around the subject. */
 const FLANKING_AREAS: BodyArea[] = ['throat', 'chest', 'hands', 'not_sure'];
-/** Every pair of trees keeps its regions at this scale. */
-const MIN_SCALE = 0.8;
+/** Every pair of trees keeps all its regions at this scale, and is smaller only where it would be too tall. */
+const FLANKED_SCALE = 0.8;
 /** In page units. */
 const FRAME_MARGIN = 36;
-const CANOPY_MARGIN = 200;
+const CANOPY_MARGIN = 190;
 const RAISED_CROWN_TOP = 90;
 
 /** A pair of trees is larger than the subject's circle, so it takes all the room that the ornaments leave. */
@@ -31,9 +31,9 @@ export function getTreePairPlacement(
   const depth = bodyAreas.includes('stomach') ? size.depthWithBed : size.depth;
   const top = frame.top + (bodyAreas.includes('head') ? CANOPY_MARGIN : FRAME_MARGIN);
   const freeHalfWidth = PAGE_CENTRE - frame.left - FRAME_MARGIN;
-  const fittingScale = Math.min((frame.bottom - top) / (size.height + depth), freeHalfWidth / size.halfWidth);
   const isFlanked = bodyAreas.some((area) => FLANKING_AREAS.includes(area));
-  const scale = isFlanked ? MIN_SCALE : clamp(fittingScale, MIN_SCALE, 1);
+  const scaleForWidth = isFlanked ? FLANKED_SCALE : clamp(freeHalfWidth / size.halfWidth, FLANKED_SCALE, 1);
+  const scale = Math.min(scaleForWidth, (frame.bottom - top) / (size.height + depth));
 
   const lowestY = frame.bottom - depth * scale;
   // The crowns rise clear of the sprigs of the hands, unless pendants hang there.

@@ -1,13 +1,16 @@
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
 import { swanPair } from '../../elements/birdPairs';
-import { cherryTree } from '../../elements/cherryTree';
 import { lotus } from '../../elements/flowers';
-import { createFootbridge } from '../../elements/footbridge';
-import { ripple, stone } from '../../elements/land';
+import { stoneFootbridge, woodenFootbridge } from '../../elements/footbridges';
+import { ripple } from '../../elements/land';
+import { cherryTree, maple, pearTree } from '../../elements/leaningTrees';
+import { createLilyPad } from '../../elements/lilyPads';
 import { grassTuft, seedHeads } from '../../elements/plants';
 import { weepingWillow } from '../../elements/weepingWillow';
+import { getPointsAlong } from '../../kit/alongPath';
 import { repeatPath } from '../../kit/paths';
 import { createDividers } from '../../kit/patterns';
+import { createEllipse } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { CONNECTION_MOTIFS } from './connectionMotifs';
@@ -15,7 +18,7 @@ import { getTreePairPlacement } from './treePairPlacement';
 
 // The garden is drawn around an origin on the water, below the middle of the bridge.
 
-const GARDEN_SIZE = { halfWidth: 540, height: 690, depth: 300, depthWithBed: 340 };
+const GARDEN_SIZE = { halfWidth: 540, height: 650, depth: 300, depthWithBed: 340 };
 /** Gives up the near water, so that the crowns stay below the pendants. */
 const LOWERED_GARDEN_SIZE = { ...GARDEN_SIZE, depth: 170 };
 
@@ -28,21 +31,33 @@ const farHill: SceneElement = {
   parts: [createDividers(repeatPath('M0 0Q90 90 120 250', FURROW_STARTS), 0.5)],
 };
 
+const NEAR_SHORELINE = 'M-290 106Q-330 130 -380 136C-450 146 -520 152 -590 162';
+const edgingStone: ScenePart = { pathData: createEllipse({ radiusX: 42, radiusY: 44 }) };
+
 const leftBank: SceneElement = {
   accessibilityLabel: 'River bank',
   paletteSlot: 'leaf',
   pathData:
     'M-800 -40C-500 -60 -300 -60 -180 -34C-100 -10 -80 40 -190 56C-290 70 -250 116 -380 136C-500 154 -600 150 -800 220Z',
+  parts: [
+    {
+      name: 'edging stone',
+      paletteSlot: 'cream',
+      minDensity: 0.6,
+      parts: getPointsAlong(NEAR_SHORELINE, { spacing: 76 }).map((point) => placeElement(edgingStone, point)),
+    },
+  ],
   scatters: [{ elements: [grassTuft, seedHeads], count: 3, clearance: 9 }],
 };
 
 function createRiver({ density }: SceneContext): SceneElement {
+  const lilyPad = createLilyPad({ radius: 68, aspectRatio: 0.5 });
   return {
     accessibilityLabel: 'River',
     paletteSlot: 'deep',
-    pathData: 'M-800 -38H800V480H-800Z',
+    pathData: 'M-800 -38H800V600H-800Z',
     scatters: [
-      { elements: [stone], count: getCountForDensity(density, 0, 6), minScale: 0.6, clearance: 9 },
+      { elements: [lilyPad], count: getCountForDensity(density, 1, 7), minScale: 0.8, clearance: 9 },
       { elements: [ripple], count: 8, minScale: 0.7 },
     ],
   };
@@ -59,15 +74,15 @@ export const willowBridge: Composition = {
   id: 'connection-willow-bridge',
   motifs: CONNECTION_MOTIFS,
   createLayout: (context) => {
-    const hasPendants = context.bodyAreas.includes('throat');
+    const { random, bodyAreas } = context;
+    const hasPendants = bodyAreas.includes('throat');
     const parts = [
       farHill,
       createRiver(context),
-      leftBank,
-      placeElement(leftBank, { isMirrored: true }),
-      createFootbridge(context.random),
-      placeElement({ ...weepingWillow, isSubject: true }, { x: -322, y: 36 }),
-      placeElement({ ...cherryTree, isSubject: true }, { x: 320, y: 36 }),
+      ...[false, true].map((isMirrored) => placeElement(leftBank, { isMirrored })),
+      random.pickItem([woodenFootbridge, stoneFootbridge]),
+      placeElement({ ...weepingWillow, isSubject: true }, { x: -322, y: 50 }),
+      placeElement({ ...random.pickItem([cherryTree, maple, pearTree]), isSubject: true }, { x: 320, y: 50 }),
       ...(hasPendants ? [] : [createFloatingPair(context)]),
     ];
     return {
