@@ -1,0 +1,70 @@
+import { interpolateNumber } from '../../../geometry/point';
+import type { Placement } from '../../../geometry/transform';
+import type { Composition, Focus, SceneContext } from '../../composition';
+import { createDolphin, dolphinCalf } from '../../elements/dolphin';
+import { haloSun, PARTLY_HIDDEN_SUNS } from '../../elements/seaSuns';
+import { roller } from '../../elements/swells';
+import { createWhale } from '../../elements/whale';
+import { placeElement, type ScenePart } from '../../sceneElement';
+
+import { ENERGY_MOTIFS } from './energyMotifs';
+import { enlargeFocus, hasAnyArea, isSkyOpen } from './framing';
+import { createSeaSky, createWaveRows } from './seascape';
+
+/** Keeps the sun, which is on the right, on the page. */
+const MAX_LEAP_X = 570;
+/** Below the origin of the animal. */
+const FLUKE_DEPTH = 218;
+const MIN_SEA_HEIGHT = 210;
+const WHALE_PROBABILITY = 0.6;
+
+/** The animal leaps lower when an ornament above would otherwise reach the sun. */
+function getLeapPlacement(context: SceneContext): Focus {
+  const { x, y, scale } = enlargeFocus(context, hasAnyArea(context, 'hands') ? 1.02 : 1.15);
+  const drop = isSkyOpen(context) || hasAnyArea(context, 'chest') ? 0 : 56;
+  return { x: Math.min(x - 10, MAX_LEAP_X), y: y + drop * scale, scale };
+}
+
+/** The calf is left out where an ornament would overlap it. */
+function createDolphins(context: SceneContext): ScenePart {
+  const calves = hasAnyArea(context, 'chest', 'hands', 'stomach', 'not_sure')
+    ? []
+    : [placeElement(dolphinCalf, { x: 130, y: 226, scale: 0.42, rotation: 14 })];
+  return { parts: [createDolphin(context.random), ...calves] };
+}
+
+function createRollers({ random, density, frame }: SceneContext, crestY: number): ScenePart[] {
+  const scale = interpolateNumber(1, 0.78, density);
+  return createWaveRows([roller], {
+    x: random.getNumber(0, 300),
+    y: crestY + 112 * scale,
+    maxY: frame.bottom + 70,
+    spacingX: Math.round(320 * scale),
+    spacingY: Math.round(116 * scale),
+    scale,
+  });
+}
+
+function createSun(context: SceneContext, leap: Placement): ScenePart {
+  if (hasAnyArea(context, 'chest')) {
+    return placeElement(haloSun, context.focus);
+  }
+  const sun = context.random.pickItem(PARTLY_HIDDEN_SUNS);
+  return placeElement(placeElement(sun, { x: -72, y: -92, scale: isSkyOpen(context) ? 1.04 : 0.9 }), leap);
+}
+
+export const leapingWhale: Composition = {
+  id: 'energy-leaping-whale',
+  motifs: ENERGY_MOTIFS,
+  createLayout: (context) => {
+    const { random, frame } = context;
+    const leap = { ...getLeapPlacement(context), isMirrored: true };
+    const animal = random.getBoolean(WHALE_PROBABILITY) ? createWhale(random) : createDolphins(context);
+    const crestY = Math.min(leap.y + FLUKE_DEPTH * leap.scale, frame.bottom - MIN_SEA_HEIGHT);
+    return {
+      background: createSeaSky(random.pickItem(['rose', 'sky'])),
+      scenery: [createSun(context, leap), ...createRollers(context, crestY)],
+      foreground: [placeElement(placeElement({ ...animal, isSubject: true }, { rotation: -16 }), leap)],
+    };
+  },
+};
