@@ -1,5 +1,4 @@
 import type { Placement } from '../../geometry/transform';
-import type { Random } from '../../random';
 import { repeatPath } from '../kit/paths';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
@@ -52,10 +51,8 @@ const breastPlumes: ScenePart = {
 };
 
 const STANDING_LEG = 'M50 130L58 190Q64 198 58 206L54 300H51L53 206Q47 198 52 190L45 130ZM52 298L14 310L52 302L76 308Z';
-const SECOND_LEGS = [
-  'M14 84L-50 156Q-58 164 -46 168L24 198Q34 214 26 236Q30 214 21 201L-50 173Q-64 166 -55 154L9 82Z',
-  'M6 80L2 186Q6 194 0 202L-22 300H-25L-5 202Q-10 194 -4 186L1 78ZM-24 298L-62 310L-24 302L-4 308Z',
-];
+/** A second standing leg would enclose a region of sky, which would get an arbitrary colour. */
+const RAISED_LEG = 'M14 84L-50 156Q-58 164 -46 168L20 198Q30 214 22 236Q26 214 17 201L-50 173Q-64 166 -55 154L9 82Z';
 
 const FLIGHT_FEATHERS: ScenePart[] = [
   { pathData: 'M40 60C70 120 120 156 180 170C166 130 140 90 100 50Z' },
@@ -91,12 +88,12 @@ const wing: ScenePart = {
 };
 
 /** Returns a heron that faces left. It reaches from y -300 to its feet at y 300. */
-export function createHeron(random: Random, poseName: HeronPoseName): SceneElement {
+export function createHeron(poseName: HeronPoseName): SceneElement {
   const { neckPathData, head, crest } = POSES[poseName];
   return {
     accessibilityLabel: 'Heron',
     parts: [
-      { paletteSlot: 'ink', pathData: [STANDING_LEG, random.pickItem(SECOND_LEGS)] },
+      { paletteSlot: 'ink', pathData: [STANDING_LEG, RAISED_LEG] },
       breastPlumes,
       { name: 'body', paletteSlot: 'cream', pathData: neckPathData + TORSO_PATH_DATA },
       placeElement(crestPlumes, crest),

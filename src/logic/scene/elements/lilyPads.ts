@@ -1,7 +1,7 @@
 import { createScallops } from '../kit/alongPath';
-import { createSymmetricShape, joinIntoShape, placePath, repeatPath } from '../kit/paths';
+import { createSymmetricShape, joinIntoShape, repeatPath } from '../kit/paths';
 import { createPetalDividers, getRadialPlacements } from '../kit/patterns';
-import { createArc, createRosette } from '../kit/shapes';
+import { createArc, createCircle, createRosette } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
 interface LilyPadOptions {
@@ -61,16 +61,12 @@ export const waterLily: SceneElement = {
   accessibilityLabel: 'Water lily',
   parts: [
     {
-      name: 'outer petals',
+      name: 'petals',
       paletteSlot: 'rose',
-      pathData: createRosette({ count: 10, innerRadius: 58, outerRadius: 88, petalShape: 'pointed' }),
-      detailPathData: createPetalDividers({ count: 10, radius: 58 }),
+      pathData: createRosette({ count: 7, innerRadius: 46, outerRadius: 86, petalShape: 'pointed' }),
+      detailPathData: createPetalDividers({ count: 7, radius: 46 }),
     },
-    {
-      name: 'inner petals',
-      paletteSlot: 'gold',
-      pathData: placePath(createRosette({ count: 10, innerRadius: 25, outerRadius: 34 }), { rotation: 18 }),
-    },
+    { name: 'centre', paletteSlot: 'gold', pathData: createCircle({ radius: 20 }) },
   ],
 };
 

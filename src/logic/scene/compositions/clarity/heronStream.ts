@@ -41,7 +41,7 @@ function createMountainSunrise(context: SceneContext): ScenePart[] {
 
 function createPerch({ random }: SceneContext): ScenePart {
   const pebbles = createPebbles(random, [
-    { x: -176, y: 84, radiusX: 80, radiusY: 66, rotation: -8 },
+    { x: -176, y: 92, radiusX: 80, radiusY: 66, rotation: -8 },
     { x: 240, y: 92, radiusX: 70, radiusY: 60, rotation: 8 },
   ]);
   return { parts: [placeElement(flatRock, { x: 20, y: 136, scaleY: 1.2 }), pebbles] };
@@ -61,10 +61,10 @@ export const heronStream: Composition = {
   createLayout: (context) => {
     const { random, density, frame } = context;
     const feet = getUprightPlacement(context, { height: HERON_HEIGHT, bottomMargin: 230 });
-    const farWaterY = feet.y + 4;
+    const farWaterY = feet.y - 10;
     // Only the bowed head fits inside the chest halo.
     const poseName = hasAnyArea(context, 'chest') || random.getBoolean() ? 'bowed' : 'upright';
-    const heron = placeElement({ ...createHeron(random, poseName), isSubject: true }, { y: -HERON_HEIGHT / 2 });
+    const heron = placeElement({ ...createHeron(poseName), isSubject: true }, { y: -HERON_HEIGHT / 2 });
     const maxStrandCount = hasAnyArea(context, 'whole_body', 'not_sure') ? 2 : 3;
     const strandCount = getCountForDensity(density, 1, maxStrandCount);
     const willow = placeElement(createWillowStrands(strandCount), { x: frame.right, y: frame.top, isMirrored: true });
