@@ -32,12 +32,12 @@ interface BlanketOptions extends BlanketStyle {
   creases: string[];
   /** How far the rows of each fold bulge towards the hem, as fractions of its width. Used in turn. */
   sags?: number[];
+  /** The sag of the edge opposite the hem. A negative one rounds each fold where it turns out of sight. */
+  startSag?: number;
   /** The number of knitted columns in each fold. */
   columnCount?: number;
 }
 
-/** Rounds the start of each fold, where the cloth turns out of sight. */
-const START_SAG = -0.22;
 /** The fraction of its length at which a fold's width is measured. */
 const WIDTH_FRACTION = 0.7;
 
@@ -57,6 +57,7 @@ function createCrossLine([left, right]: MeasuredPath[], along: number, sag: numb
 export function createBlanket({
   creases,
   sags = [0.16, -0.08],
+  startSag = 0,
   columnCount = 1,
   pattern,
   trim,
@@ -67,7 +68,7 @@ export function createBlanket({
     const sides = measuredCreases.slice(index, index + 2);
     const sag = sags[index % sags.length];
     const hem = createCrossLine(sides, 1, sag);
-    const start = createCrossLine(sides, 0, START_SAG);
+    const start = createCrossLine(sides, 0, startSag);
     return {
       index,
       length,

@@ -62,7 +62,10 @@ export const readingChair: Composition = {
         placeElement(floorboards, { y: FLOOR_Y }),
         { isOptional: true, parts: companions },
         placeElement(woolOnRug, { x: 120, y: 550 }),
-        placeElement({ parts: [chair, createBlanket({ creases: THROW_CREASES, ...style })] }, { x: 60, y: 50 }),
+        placeElement(
+          { parts: [chair, createBlanket({ creases: THROW_CREASES, startSag: -0.22, ...style })] },
+          { x: 60, y: 50 },
+        ),
       ].map((part) => placeElement(part, room)),
       foreground: [placeElement(placeElement(createMugOnTable(random), { x: -306, y: 490 }), room)],
     };
