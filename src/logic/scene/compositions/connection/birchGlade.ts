@@ -5,6 +5,7 @@ import { turtleDovePair } from '../../elements/birdPairs';
 import { restingDoe, stag } from '../../elements/deer';
 import { camellia, wildRose } from '../../elements/flowers';
 import { bayLeaf } from '../../elements/leaves';
+import { berries } from '../../elements/plants';
 import { createContour } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
@@ -75,7 +76,9 @@ function createUndergrowth({ random, frame, bodyAreas }: SceneContext, glade: Gl
   }
   const leaf = placeElement({ ...bayLeaf, isOptional: true }, { y: -44 });
   const parts = [
-    ...[-30, 28, 100].map((rotation) => placeElement(leaf, { rotation })),
+    ...[-30, 28].map((rotation) => placeElement(leaf, { rotation })),
+    placeElement({ ...leaf, maxDensity: 0.6 }, { rotation: 100 }),
+    placeElement({ ...berries, minDensity: 0.6, isOptional: true }, { x: 70, y: -6, rotation: 90 }),
     placeElement(random.pickItem([wildRose, camellia]), { scale: 1.05 }),
   ];
   return placeOnBothTrunks({ parts, minDensity: 0.2 }, frame.bottom - 62, { ...glade, scale: 1 });

@@ -1,10 +1,11 @@
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
 import { distantBird } from '../../elements/birds';
 import { createHammock } from '../../elements/hammock';
-import { ripple, stone } from '../../elements/land';
+import { ripple } from '../../elements/land';
 import { createPalm } from '../../elements/palms';
-import { createLanternString } from '../../elements/paperLanterns';
+import { createLanternString, paperLantern } from '../../elements/paperLanterns';
 import { grassTuft } from '../../elements/plants';
+import { scallopShell, snailShell, starfish } from '../../elements/shells';
 import { speck } from '../../elements/stars';
 import { createRays } from '../../kit/patterns';
 import { createCircle } from '../../kit/shapes';
@@ -49,14 +50,21 @@ function createEveningView({ random, bodyAreas }: SceneContext): ScenePart[] {
   return [placeElement({ parts: skyline }, { y: HORIZON_Y }), sea];
 }
 
-function createSand({ density }: SceneContext): SceneElement {
+function createSand({ random, density }: SceneContext): SceneElement {
   return {
     accessibilityLabel: 'Sand',
     paletteSlot: 'cream',
     pathData:
       'M-800 -170C-640 -220 -500 -180 -360 -100C-230 -26 -140 40 0 40C140 40 230 -16 360 -80C500 -150 640 -210 800 -160V600H-800Z',
     scatters: [
-      { elements: [stone], count: getCountForDensity(density, 0, 6), minScale: 0.6, clearance: 9 },
+      {
+        elements: random.shuffleItems([starfish, scallopShell, snailShell]),
+        count: getCountForDensity(density, 1, 6),
+        minScale: 0.8,
+        maxScale: 0.9,
+        maxRotation: 12,
+        clearance: 9,
+      },
       { elements: [grassTuft], count: 2 },
       { elements: [speck], count: 16 },
     ],
@@ -65,7 +73,7 @@ function createSand({ density }: SceneContext): SceneElement {
 
 export const palmHammock: Composition = {
   id: 'connection-palm-hammock',
-  motifs: CONNECTION_MOTIFS,
+  motifs: { ...CONNECTION_MOTIFS, charms: [paperLantern, scallopShell, starfish] },
   createLayout: (context) => {
     const hammockAndPalms = [
       placeElement(createHammock(context.random), { y: -226 }),

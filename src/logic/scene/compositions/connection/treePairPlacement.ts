@@ -20,7 +20,7 @@ const FLANKING_AREAS: BodyArea[] = ['throat', 'chest', 'hands', 'not_sure'];
 const FLANKED_SCALE = 0.8;
 /** In page units. */
 const FRAME_MARGIN = 36;
-const CANOPY_MARGIN = 190;
+const OVERHEAD_MARGIN = 190;
 const RAISED_CROWN_TOP = 90;
 
 /** A pair of trees is larger than the subject's circle, so it takes all the room that the ornaments leave. */
@@ -29,7 +29,8 @@ export function getTreePairPlacement(
   size: TreePairSize,
 ): Focus {
   const depth = bodyAreas.includes('stomach') ? size.depthWithBed : size.depth;
-  const top = frame.top + (bodyAreas.includes('head') ? CANOPY_MARGIN : FRAME_MARGIN);
+  const hasOrnamentAbove = bodyAreas.includes('head') || bodyAreas.includes('throat');
+  const top = frame.top + (hasOrnamentAbove ? OVERHEAD_MARGIN : FRAME_MARGIN);
   const freeHalfWidth = PAGE_CENTRE - frame.left - FRAME_MARGIN;
   const isFlanked = bodyAreas.some((area) => FLANKING_AREAS.includes(area));
   const scaleForWidth = isFlanked ? FLANKED_SCALE : clamp(freeHalfWidth / size.halfWidth, FLANKED_SCALE, 1);

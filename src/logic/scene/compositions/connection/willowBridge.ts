@@ -20,7 +20,7 @@ import { getTreePairPlacement } from './treePairPlacement';
 
 const GARDEN_SIZE = { halfWidth: 540, height: 650, depth: 300, depthWithBed: 340 };
 /** Gives up the near water, so that the crowns stay below the pendants. */
-const LOWERED_GARDEN_SIZE = { ...GARDEN_SIZE, depth: 170 };
+const LOWERED_GARDEN_SIZE = { ...GARDEN_SIZE, height: 760, depth: 170, depthWithBed: 300 };
 
 const FURROW_STARTS = [350, 424, 498, 572].map((x) => ({ x, y: -250 }));
 
