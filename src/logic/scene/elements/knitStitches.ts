@@ -21,7 +21,7 @@ interface CrossSection extends PathPoint {
 export type BandStitch = (band: Band) => ScenePart;
 
 export const HEART_STITCH = 'M0 11C-20 -2 -9 -17 0 -6C9 -17 20 -2 0 11Z';
-export const FLOWER_STITCH = createSymmetricShape('M0 -2Q1 -14 14 -14Q14 -1 2 0Q14 1 14 14Q1 14 0 2');
+export const FLOWER_STITCH = createSymmetricShape('M0 -2Q1 -12 12 -12Q12 -1 2 0Q12 1 12 12Q1 12 0 2');
 const KNIT_STITCH = 'M-14 10Q-11 -3 0 -11Q11 -3 14 10';
 const CABLE_TWIST = 'M-13 35C-26 2 26 -2 13 -35';
 const LOZENGE = 'M0 -30Q14 -16 19 0Q14 16 0 30Q-14 16 -19 0Q-14 -16 0 -30Z';
