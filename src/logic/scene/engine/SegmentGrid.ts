@@ -1,5 +1,6 @@
 import type { Point } from '../../../types/geometry';
 import { PAGE_SIZE } from '../../../types/lineArt';
+import { getDistanceToSegment } from '../../geometry/point';
 import type { Bounds } from '../../geometry/polygon';
 import type { Segment } from '../../geometry/segment';
 
@@ -75,6 +76,22 @@ export class SegmentGrid<Item extends Segment> {
       }
     });
     return items;
+  }
+
+  /** Returns the distance from `point` to the nearest segment, or `maxDistance` (at most 40) if that is less. */
+  getClearance(point: Point, maxDistance: number): number {
+    const { x, y } = point;
+    let clearance = maxDistance;
+    this.visitBuckets(createEntry({ start: point, end: point }, Math.max(0, maxDistance - SEARCH_RADIUS)), (bucket) => {
+      for (let index = 0; index < bucket.length; index++) {
+        const entry = bucket[index];
+        const reach = clearance - SEARCH_RADIUS;
+        if (x + reach > entry.left && x - reach < entry.right && y + reach > entry.top && y - reach < entry.bottom) {
+          clearance = Math.min(clearance, getDistanceToSegment(point, entry.item.start, entry.item.end));
+        }
+      }
+    });
+    return clearance;
   }
 
   private visitBuckets(bounds: Bounds, visit: (bucket: Entry<Item>[]) => void): void {

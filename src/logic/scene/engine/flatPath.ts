@@ -83,3 +83,16 @@ export function sliceSection({ path, samples }: PathSection, start: PathSample, 
   const innerSamples = samples.filter(({ position }) => position > start.position && position < end.position);
   return { path, samples: [start].concat(innerSamples, end) };
 }
+
+/** Returns the point that is `arcLength` along `samples`, or the last one if they end sooner. */
+export function getSampleAtLength(samples: PathSample[], arcLength: number): PathSample {
+  let remainingLength = arcLength;
+  for (let index = 1; index < samples.length; index++) {
+    const chordLength = getDistance(samples[index - 1], samples[index]);
+    if (remainingLength < chordLength) {
+      return interpolateSample(samples[index - 1], samples[index], remainingLength / chordLength);
+    }
+    remainingLength -= chordLength;
+  }
+  return samples[samples.length - 1];
+}

@@ -5,7 +5,9 @@ import { getPolylineLength } from '../../geometry/polygon';
 import type { Segment } from '../../geometry/segment';
 
 import { findOpenStretches, MIN_INK_GAP, PROBE_SPACING, type Probe } from './contacts';
+import type { DetailChord } from './dividers';
 import { interpolateSample, sliceSection, type FlatPath, type PathSample, type PathSection } from './flatPath';
+import { openDivider } from './openDivider';
 import { SEARCH_RADIUS, SegmentGrid } from './SegmentGrid';
 import type { StrokeGraph } from './StrokeGraph';
 import type { VisibleInk } from './visibleInk';
@@ -25,7 +27,7 @@ function getDistanceToSegments(point: Point, segments: Segment[]): number {
 }
 
 /** Measures the distance to the edge of the nearest ink at short intervals along `samples`. */
-function probeLine(samples: PathSample[], graph: StrokeGraph, detailGrid: SegmentGrid<Segment>): Probe[] {
+function probeLine(samples: PathSample[], graph: StrokeGraph, detailGrid: SegmentGrid<DetailChord>): Probe[] {
   const probes: Probe[] = [];
   let travelledLength = 0;
   for (let index = 1; index < samples.length; index++) {
@@ -55,9 +57,9 @@ export function isWorthDrawing({ path, samples }: PathSection): boolean {
 
 /** Drops the marks that touch other ink, and cuts the detail lines so that they enclose no cell and divide no region. */
 export function trimDetails(ink: DetailInk, graph: StrokeGraph): DetailInk {
-  const detailGrid = new SegmentGrid<Segment>();
-  const addToGrid = (samples: PathSample[]) =>
-    samples.slice(1).forEach((end, index) => detailGrid.addSegment({ start: samples[index], end }));
+  const detailGrid = new SegmentGrid<DetailChord>();
+  const addToGrid = (samples: PathSample[], line: PathSection | null) =>
+    samples.slice(1).forEach((end, index) => detailGrid.addSegment({ start: samples[index], end, line }));
   const isMarkClear = ({ samples }: FlatPath) =>
     probeLine(samples, graph, detailGrid).every(({ inkDistance }) => inkDistance >= MIN_MARK_GAP);
 
@@ -65,7 +67,7 @@ export function trimDetails(ink: DetailInk, graph: StrokeGraph): DetailInk {
   ink.marks.forEach((mark) => {
     if (isMarkClear(mark)) {
       trimmedInk.marks.push(mark);
-      addToGrid(mark.samples);
+      addToGrid(mark.samples, null);
     }
   });
   ink.details.forEach((detail) => {
@@ -73,7 +75,8 @@ export function trimDetails(ink: DetailInk, graph: StrokeGraph): DetailInk {
       .map((probes) => sliceSection(detail, probes[0].sample, probes[probes.length - 1].sample))
       .filter(isWorthDrawing);
     trimmedInk.details.push(...sections);
-    sections.forEach(({ samples }) => addToGrid(samples));
+    sections.forEach((section) => addToGrid(section.samples, section));
   });
-  return trimmedInk;
+  const grids = { outlineGrid: graph.grid, detailGrid };
+  return { ...trimmedInk, details: trimmedInk.details.flatMap((line) => openDivider(line, grids)) };
 }
