@@ -12,8 +12,8 @@ const MAX_HATCH_GAP = 80;
 const MAX_TRIM_FRACTION = 0.45;
 /** A line whose ends are nearer to each other than this fraction of its length is an arc or a pattern. */
 const MIN_HATCH_STRAIGHTNESS = 0.92;
-/** In page units. An end with a smaller gap is under the other ink. */
-const MAX_JOINED_GAP_WIDTH = 4;
+/** In page units. An end with a smaller gap was drawn to meet the other ink. */
+const MAX_JOINED_GAP_WIDTH = 12;
 /** In page units. The middle of a longer line is too far from its openings for them to be noticed. */
 const MAX_UNBROKEN_LENGTH = 260;
 /** As a fraction of the spacing of the breaks. It keeps the breaks of parallel lines from aligning. */
