@@ -79,5 +79,5 @@ const useStyles = createThemedStyles((colours) => ({
     boxShadow: `0 10px 22px ${colours.shadow}`,
     transform: [{ rotate: '-1.5deg' }],
   },
-  sentence: { paddingBottom: spacing.xs },
+  sentence: { alignSelf: 'center', maxWidth: 340, paddingBottom: spacing.xs },
 }));

@@ -10,6 +10,7 @@ import { FirstLaunchInvitation } from '../components/home/FirstLaunchInvitation'
 import { Greeting } from '../components/home/Greeting';
 import { MascotMessage } from '../components/home/MascotMessage';
 import { PendingCheckInCard } from '../components/home/PendingCheckInCard';
+import { RecentDrawingsCard } from '../components/home/RecentDrawingsCard';
 import { UnfinishedDrawingCard } from '../components/home/UnfinishedDrawingCard';
 import { WeekCard } from '../components/home/WeekCard';
 import { useHomeOverview } from '../hooks/queries/journalQueries';
@@ -34,8 +35,8 @@ function HomeContent({ now }: { now: Date }) {
     );
   }
 
-  const { hasDrawings, pendingCheckIn, unfinishedDrawing, weekDays } = overview;
-  if (!hasDrawings && !pendingCheckIn) {
+  const { pendingCheckIn, unfinishedDrawing, recentDrawings, weekDays } = overview;
+  if (!pendingCheckIn && !unfinishedDrawing && recentDrawings.length === 0) {
     return (
       <>
         <ScreenBody>
@@ -60,6 +61,7 @@ function HomeContent({ now }: { now: Date }) {
         <UnfinishedDrawingCard key={unfinishedDrawing.id} summary={unfinishedDrawing} today={today} />
       )}
       <WeekCard days={weekDays} today={today} />
+      {recentDrawings.length > 0 && <RecentDrawingsCard summaries={recentDrawings} today={today} />}
     </ScreenBody>
   );
 }

@@ -8,9 +8,12 @@ import type { DrawingStore } from '../storage/DrawingStore';
 import type { LocalDate } from '../types/checkIn';
 import type { DrawingSummary } from '../types/drawing';
 
+export const RECENT_DRAWING_COUNT = 3;
+
 export interface HomeOverview {
-  hasDrawings: boolean;
   unfinishedDrawing: DrawingSummary | null;
+  /** The newest drawings other than `unfinishedDrawing`. */
+  recentDrawings: DrawingSummary[];
   weekDays: ActivityDay[];
 }
 
@@ -31,11 +34,12 @@ export async function readHomeOverview(
   weekStartsOn: Day,
 ): Promise<HomeOverview> {
   const [newestDrawings, unfinishedDrawing, weekDays] = await Promise.all([
-    store.listDrawings({ month: null, offset: 0, limit: 1 }),
+    store.listDrawings({ month: null, offset: 0, limit: RECENT_DRAWING_COUNT + 1 }),
     store.getLastUnfinishedDrawing(),
     readActivityDays(store, listWeekDates(today, 1, weekStartsOn)),
   ]);
-  return { hasDrawings: newestDrawings.length > 0, unfinishedDrawing, weekDays };
+  const recentDrawings = newestDrawings.filter(({ id }) => id !== unfinishedDrawing?.id).slice(0, RECENT_DRAWING_COUNT);
+  return { unfinishedDrawing, recentDrawings, weekDays };
 }
 
 export async function readProfileOverview(

@@ -85,7 +85,7 @@ export function FeelingStep({ feelings, note, onChange }: Props) {
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  kinds: { gap: spacing.lg },
+  kinds: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   kindRow: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -spacing.sm },
   kindLabel: { alignItems: 'center', width: 58, paddingTop: spacing.xxs, marginBottom: -spacing.xxs },
   narrowKindLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },

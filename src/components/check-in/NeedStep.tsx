@@ -24,7 +24,7 @@ export function NeedStep({ selectedNeed, onChange }: Props) {
   return (
     <ScreenBody>
       <StepPrompt text="What do you" accentText="need?" subtitle="Choose one." />
-      <View role="radiogroup">
+      <View role="radiogroup" style={styles.grid}>
         <WrappingRow>
           {NEEDS.map((need) => {
             const isSelected = need === selectedNeed;
@@ -60,6 +60,7 @@ export function NeedStep({ selectedNeed, onChange }: Props) {
 }
 
 const useStyles = createThemedStyles((colours) => ({
+  grid: { flexGrow: 1, justifyContent: 'center' },
   card: { gap: 0, padding: 0 },
   previewArea: { aspectRatio: 1.35, borderBottomWidth: sizes.thinBorderWidth, borderColor: colours.border },
   preview: {

@@ -13,7 +13,7 @@ import { PhotoFailureState } from './PhotoFailureState';
 import { PhotoLayout } from './PhotoLayout';
 import { PhotoPickerButton } from './PhotoPickerButton';
 
-const CROP_PROMPT = { text: 'Frame your', accentText: 'photo.', subtitle: 'Drag and pinch to fit the square.' };
+const CROP_PROMPT = { text: 'Frame your', accentText: 'photo.', subtitle: 'Drag and pinch. Close-ups work best.' };
 const CONVERSION_PROMPT = { text: 'Finding the', accentText: 'shapes.', subtitle: 'This only takes a moment.' };
 
 interface Props {
