@@ -6,6 +6,7 @@ import type { Bounds } from '../geometry/polygon';
 import type { Random } from '../random';
 
 import type { SceneElement, ScenePart } from './sceneElement';
+import type { WeatherSet } from './weather';
 
 /** No ornament covers a subject that is drawn within this distance of its origin and placed at the focus. */
 export const SUBJECT_RADIUS = 270;
@@ -28,7 +29,7 @@ export interface SceneContext {
   frame: Bounds;
 }
 
-/** What body-area ornaments are made of. Every motif must keep its regions at a scale of 0.8. */
+/** What the body-area ornaments and the weather are made of. Every motif must keep its regions at a scale of 0.8. */
 export interface MotifSet {
   /** Centred on the origin, about 50 in radius, with 1 to 3 regions. A string ends at 0, -40. */
   charms: SceneElement[];
@@ -36,6 +37,8 @@ export interface MotifSet {
   leaves: SceneElement[];
   /** Centred on the origin, about 75 in radius, with 2 to 7 regions. */
   blooms: SceneElement[];
+  /** The weather that suits the setting; a daytime sky by default. */
+  weather?: WeatherSet;
 }
 
 /** What is in the picture, from back to front. */
@@ -54,6 +57,8 @@ export interface Composition {
   /** In kebab case, starting with the need. */
   id: string;
   motifs: MotifSet;
+  /** The scale of the focus when the page has a chest halo, for a subject that the usual halo cannot hold. */
+  haloScale?: number;
   createLayout: (context: SceneContext) => SceneLayout;
 }
 

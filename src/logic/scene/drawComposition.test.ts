@@ -37,7 +37,7 @@ describe('drawComposition', () => {
   it('shows the weather of all three feelings', () => {
     const names = listRegionNames(BEADS, { feelings: ['tired', 'sad', 'anxious'] });
 
-    expect(names).toEqual(expect.arrayContaining(['Mist', 'Rain cloud', 'Snowflake']));
+    expect(names).toEqual(expect.arrayContaining(['Mist', 'Rain cloud', 'Blossom']));
   });
 
   it.each<[BodyArea, boolean]>([

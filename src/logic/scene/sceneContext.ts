@@ -7,6 +7,7 @@ import { createRandom, type Random } from '../random';
 
 import { SUBJECT_RADIUS, type Focus, type SceneContext } from './composition';
 import { PAGE_BOUNDS } from './engine/page';
+import { hasAnyArea, isPageCrowded } from './framing';
 import { BORDER_OPENING } from './ornaments/border';
 import { SLIM_HALO_REACH } from './ornaments/halo';
 
@@ -18,7 +19,7 @@ const AREA_FOCUSES: Record<BodyArea, Focus> = {
   stomach: { x: 500, y: 550, scale: 0.96 },
   hands: { x: 500, y: 490, scale: 0.94 },
   whole_body: { x: 500, y: 460, scale: 1.14 },
-  not_sure: { x: 610, y: 450, scale: 1 },
+  not_sure: { x: 580, y: 450, scale: 1 },
 };
 
 const MIN_FOCUS_SCALE = 0.9;
@@ -45,13 +46,13 @@ function blendKindStyles(kinds: FeelingKind[]): KindStyle {
 function getFocus({ bodyAreas, frame }: Pick<SceneContext, 'bodyAreas' | 'frame'>, random: Random): Focus {
   const preferred = AREA_FOCUSES[bodyAreas[0]];
   const smallestScale = Math.min(...bodyAreas.map((area) => AREA_FOCUSES[area].scale));
-  const scale = bodyAreas.length > 2 ? MIN_FOCUS_SCALE : smallestScale + random.getNumber(-0.04, 0.04);
+  const scale = isPageCrowded({ bodyAreas }) ? MIN_FOCUS_SCALE : smallestScale + random.getNumber(-0.04, 0.04);
   const radius = SUBJECT_RADIUS * scale;
   const minY = frame.top + (bodyAreas.includes('head') ? CANOPY_DEPTH : 0) + radius;
   const maxY = frame.bottom - (bodyAreas.includes('stomach') ? BED_HEIGHT : 0) - radius;
   const haloRoom = bodyAreas.includes('chest') ? Math.min(SLIM_HALO_REACH, (maxY - minY) / 2) : 0;
-  // Ornaments on both sides leave the subject little room to move sideways.
-  const maxShift = bodyAreas.includes('hands') || bodyAreas.includes('throat') ? 8 : 55;
+  // Ornaments at the sides leave the subject little room to move sideways.
+  const maxShift = hasAnyArea({ bodyAreas }, 'hands', 'throat', 'not_sure') ? 8 : 55;
   return {
     x: preferred.x + random.getNumber(-maxShift, maxShift),
     y: clamp(preferred.y + random.getNumber(-14, 14), minY + haloRoom, maxY - haloRoom),

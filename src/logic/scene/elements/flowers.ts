@@ -75,12 +75,12 @@ export const camellia: SceneElement = {
   ],
 };
 
-/** 46 in radius, with one region. */
+/** 47 in radius, with one region. Its shallow petals leave room for its centre down to scale 0.8. */
 export const smallBlossom: SceneElement = {
   accessibilityLabel: 'Blossom',
   paletteSlot: 'rose',
-  pathData: createRosette({ count: 5, innerRadius: 25, outerRadius: 47 }),
-  solidPathData: createCircle({ radius: 7 }),
+  pathData: createRosette({ count: 5, innerRadius: 29, outerRadius: 47 }),
+  solidPathData: createCircle({ radius: 6 }),
 };
 
 /** 48 in radius, with one region. */

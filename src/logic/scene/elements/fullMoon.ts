@@ -1,71 +1,54 @@
 import type { Random } from '../../random';
-import { createDots, getRadialPlacements } from '../kit/patterns';
+import { createDots } from '../kit/patterns';
 import { createArc, createCircle } from '../kit/shapes';
-import type { SceneElement, ScenePart } from '../sceneElement';
-
-import { createLaceTrim } from './laceTrim';
+import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
 export const FULL_MOON_RADIUS = 200;
 
-/** They crowd one limb, because a few in the middle would read as a face. */
+/** They follow the limb, because a few in the middle would read as a face. */
 const CRATERS = [
-  { x: 112, y: -76, radius: 36, minDensity: 0 },
-  { x: 156, y: -2, radius: 21, minDensity: 0.3 },
-  { x: 40, y: -120, radius: 20, minDensity: 0.6 },
-  { x: 98, y: -6, radius: 12, minDensity: Infinity },
-  { x: 132, y: 56, radius: 16, minDensity: Infinity },
-  { x: 46, y: -64, radius: 10, minDensity: Infinity },
+  { x: 98, y: -84, radius: 42, minDensity: 0 },
+  { x: 150, y: 6, radius: 23, minDensity: 0 },
+  { x: 12, y: -146, radius: 25, minDensity: 0.2 },
+  { x: -122, y: 62, radius: 32, minDensity: 0.3 },
+  { x: -154, y: -18, radius: 19, minDensity: 0.5 },
+  { x: -64, y: 134, radius: 21, minDensity: 0.6 },
+  { x: -66, y: -140, radius: 19, minDensity: 0.8 },
+  { x: 88, y: 2, radius: 12, minDensity: Infinity },
+  { x: 16, y: -80, radius: 13, minDensity: Infinity },
 ];
 
 const CRATER_DUST = createDots(
   [
-    { x: -6, y: -116 },
-    { x: 8, y: -84 },
-    { x: 62, y: -28 },
-    { x: -28, y: -94 },
-    { x: 92, y: 34 },
-    { x: 94, y: 76 },
-    { x: 170, y: 44 },
+    { x: 66, y: -156 },
+    { x: 166, y: -50 },
+    { x: 50, y: -30 },
+    { x: -28, y: -98 },
+    { x: 116, y: 46 },
+    { x: 160, y: 58 },
+    { x: -104, y: 4 },
+    { x: -62, y: 80 },
+    { x: -112, y: 124 },
+    { x: -18, y: 160 },
   ],
   3.5,
 );
 
 const craterField: ScenePart = {
   solidPathData: CRATER_DUST,
-  parts: CRATERS.flatMap(({ minDensity, ...crater }) => [
+  parts: CRATERS.flatMap(({ minDensity, ...crater }): ScenePart[] => [
     { maxDensity: minDensity, detailPathData: createArc({ ...crater, startAngle: 30, endAngle: 290 }) },
-    { minDensity, name: 'crater', pathData: createCircle(crater) },
+    { minDensity, name: 'crater', paletteSlot: 'cream', pathData: createCircle(crater) },
   ]),
 };
 
-const laceRim: ScenePart[] = [
-  { solidPathData: createDots(getRadialPlacements({ count: 9, radius: 180, startAngle: 140, endAngle: 220 })) },
-  createLaceTrim({ x: 38, radius: 172, startAngle: 122, endAngle: 238, count: 7 }),
-];
-
-const beadedRim: ScenePart[] = getRadialPlacements({
-  x: 22,
-  count: 7,
-  radius: 179,
-  startAngle: 127,
-  endAngle: 233,
-}).map(({ x, y }) => ({
-  parts: [
-    { maxDensity: 0.35, solidPathData: createCircle({ x, y, radius: 7 }) },
-    { minDensity: 0.35, name: 'bead', pathData: createCircle({ x, y, radius: 22 - Math.abs(y) / 28 }) },
-  ],
-}));
-
-/** Returns a full moon with a patterned rim, centred on the origin. It keeps its regions down to scale 0.85. */
+/** Returns a full moon with craters, centred on the origin. It keeps its regions down to scale 0.85. */
 export function createFullMoon(random: Random): SceneElement {
   return {
     accessibilityLabel: 'Moon',
     paletteSlot: 'gold',
     pathData: createCircle({ radius: FULL_MOON_RADIUS }),
-    parts: [
-      ...random.pickItem([laceRim, beadedRim]),
-      { paletteSlot: 'cream', pathData: createCircle({ x: 50, radius: 164 }), parts: [craterField] },
-    ],
+    parts: [placeElement(craterField, { rotation: random.getNumber(-28, -12) })],
   };
 }
 

@@ -1,8 +1,9 @@
 import { createScallops } from '../kit/alongPath';
 import { createSymmetricShape } from '../kit/paths';
-import { createCircle, createEllipse, createRosette } from '../kit/shapes';
+import { createEllipse } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
+import { smallBlossom } from './flowers';
 import { speck } from './stars';
 
 // Each tree stands on the origin, leans to the left, and is 500 wide and 690 tall.
@@ -22,14 +23,6 @@ const DECORATION_PLACEMENTS = [
   { x: 90, y: -514, rotation: 24 },
   { x: 122, y: -376, rotation: 20 },
 ];
-
-/** Its petals are shallow, which leaves room for its centre at scale 0.8. */
-const blossom: ScenePart = {
-  name: 'blossom',
-  paletteSlot: 'cream',
-  pathData: createRosette({ count: 5, innerRadius: 29, outerRadius: 47 }),
-  solidPathData: createCircle({ radius: 6 }),
-};
 
 const mapleLeaf: ScenePart = {
   name: 'leaf',
@@ -66,7 +59,7 @@ function createLeaningTreeParts(decoration: ScenePart): ScenePart[] {
 export const cherryTree: SceneElement = {
   accessibilityLabel: 'Cherry tree',
   paletteSlot: 'rose',
-  parts: createLeaningTreeParts(blossom),
+  parts: createLeaningTreeParts({ ...smallBlossom, accessibilityLabel: 'Cherry blossom', paletteSlot: 'cream' }),
 };
 
 export const maple: SceneElement = {

@@ -1,27 +1,24 @@
-import { range } from 'es-toolkit';
-
-import { createSmoothPath } from '../kit/paths';
+import { placePath } from '../kit/paths';
 import type { SceneElement } from '../sceneElement';
 
-const RIPPLE_HEIGHT = 22;
-const RIPPLE_SWAY = 15;
+/** 200 wide and 40 tall, tapering to both ends. */
+const GLEAM = 'M-100 4C-66 -2 -52 -21 -12 -21C30 -21 56 -2 100 -4C66 2 52 21 12 21C-30 21 -56 2 -100 4Z';
+const GLEAM_SPACING = 58;
+/** From the far shore forwards. Each width is a fraction of the moon's. */
+const GLEAMS = [
+  { x: 0, width: 1 },
+  { x: 14, width: 0.8 },
+  { x: -10, width: 0.6 },
+  { x: 10, width: 0.42 },
+];
 
-/** Returns an oval of one region, centred on the origin, whose sides waver as they would in water. */
-export function createMoonReflection({ radiusX, radiusY }: { radiusX: number; radiusY: number }): SceneElement {
-  const rowCount = Math.round((2 * radiusY) / RIPPLE_HEIGHT);
-  const rows = range(1, rowCount).map((index) => {
-    const level = (2 * index) / rowCount - 1;
-    return { y: level * radiusY, halfWidth: radiusX * Math.sqrt(1 - level ** 2), side: index % 2 === 0 ? 1 : -1 };
-  });
-  const getEdge = (edgeSide: number) =>
-    rows.map(({ y, halfWidth, side }) => ({ x: edgeSide * halfWidth + side * RIPPLE_SWAY, y }));
-  const outline = [{ x: 0, y: -radiusY }, ...getEdge(1), { x: 0, y: radiusY }, ...getEdge(-1).reverse()];
+/** Returns the path of light that a moon of `radius` lays on water, from the origin to at most `length` below it. */
+export function createMoonReflection({ radius, length }: { radius: number; length: number }): SceneElement {
   return {
     accessibilityLabel: 'Reflection of the moon',
     paletteSlot: 'gold',
-    pathData: createSmoothPath(outline, { isClosed: true }),
-    detailPathData: rows.map(
-      ({ y, halfWidth, side }) => `M${-side * (halfWidth - RIPPLE_SWAY)} ${y}H${-side * halfWidth * 0.15}`,
+    pathData: GLEAMS.slice(0, Math.floor(length / GLEAM_SPACING)).map(({ x, width }, index) =>
+      placePath(GLEAM, { x, y: (index + 0.75) * GLEAM_SPACING, scaleX: (width * radius) / 100 }),
     ),
   };
 }

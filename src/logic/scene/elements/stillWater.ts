@@ -4,10 +4,10 @@ import { PAGE_SIZE } from '../../../types/lineArt';
 import type { SceneContext } from '../composition';
 import { getPointsAlong } from '../kit/alongPath';
 import { closeBelow, createContour } from '../kit/contours';
-import { joinIntoShape, placePath, repeatPath } from '../kit/paths';
-import { getGridPoints, getRadialPlacements } from '../kit/patterns';
+import { placePath, repeatPath } from '../kit/paths';
+import { getRadialPlacements } from '../kit/patterns';
 import { createArc, createEllipse } from '../kit/shapes';
-import { placeElement, type PathSource, type SceneElement, type ScenePart } from '../sceneElement';
+import type { SceneElement, ScenePart } from '../sceneElement';
 
 const RING_ASPECT_RATIO = 0.26;
 const RING_SPACING = { x: 84, y: 36 };
@@ -52,34 +52,6 @@ export function createBrokenRings(radii: number[], arcCount: number): SceneEleme
   return {
     accessibilityLabel: 'Ripple',
     detailPathData: repeatPath(arcs, getRadialPlacements({ count: arcCount, radius: 0 })),
-  };
-}
-
-const FAN_RADIUS = 104;
-const FAN_ROW_SPACING = 58;
-
-function createFanArc(radius: number): PathSource {
-  return createArc({ radius, startAngle: -180, endAngle: 0 });
-}
-
-const waveFan: ScenePart = {
-  pathData: joinIntoShape(createArc({ radius: FAN_RADIUS, startAngle: -205, endAngle: 25 })),
-  parts: [
-    { maxDensity: 0.8, detailPathData: [83, 62, 41].map(createFanArc) },
-    { minDensity: 0.8, linePathData: createFanArc(68), detailPathData: createFanArc(46) },
-  ],
-};
-
-/** Returns overlapping fans of water across the page, with their first crests at `top`. */
-export function createWaveFans({ top, bottom }: { top: number; bottom: number }): SceneElement {
-  const centres = getGridPoints(
-    { left: -50, right: 1100, top: top + FAN_RADIUS, bottom: bottom + FAN_RADIUS - 36 },
-    { spacingX: 184, spacingY: FAN_ROW_SPACING, isStaggered: true },
-  );
-  return {
-    accessibilityLabel: 'Wave',
-    paletteSlot: 'sky',
-    parts: centres.map((centre) => placeElement(waveFan, centre)),
   };
 }
 

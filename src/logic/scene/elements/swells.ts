@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit';
 
+import { PAGE_SIZE } from '../../../types/lineArt';
 import { joinIntoShape, repeatPath } from '../kit/paths';
 import { createDividers, createDots, createRays, getRadialPlacements } from '../kit/patterns';
 import { createArc } from '../kit/shapes';
-import type { PathSource, SceneElement, ScenePart } from '../sceneElement';
+import { placeElement, type PathSource, type SceneElement, type ScenePart } from '../sceneElement';
 
 export const FAN_WAVE_RADIUS = 125;
 /** From this density the middle of a fan wave is a region. */
@@ -66,3 +67,25 @@ export const roller: SceneElement = {
     createDividers('M-220 180C-90 160 -70 10 2 -22', 0.6),
   ],
 };
+
+interface WaveRowOptions {
+  /** The origin of one wave in the back row. */
+  x: number;
+  y: number;
+  /** The limit for the origins of the front row. */
+  maxY: number;
+  spacingX: number;
+  spacingY: number;
+  scale: number;
+}
+
+/** Returns staggered rows across the page, from back to front. The rows use `waves` in turn. */
+export function createWaveRows(waves: ScenePart[], options: WaveRowOptions): ScenePart[] {
+  const { x, y, maxY, spacingX, spacingY, scale } = options;
+  return range(y, maxY, spacingY).flatMap((rowY, rowIndex) => {
+    const firstX = ((x + ((rowIndex + 1) * spacingX) / 2) % spacingX) - spacingX / 2;
+    return range(firstX, PAGE_SIZE + spacingX / 2, spacingX).map((waveX) =>
+      placeElement(waves[rowIndex % waves.length], { x: waveX, y: rowY, scale }),
+    );
+  });
+}

@@ -1,9 +1,10 @@
 import { repeatPath } from '../kit/paths';
 import { createRays, getRadialPlacements } from '../kit/patterns';
-import { createArc, createCircle } from '../kit/shapes';
+import { createArc } from '../kit/shapes';
 import { placeElement, type SceneElement } from '../sceneElement';
 
 import { billowCloud, scrollCloud } from './clouds';
+import { sparkle, twinkle } from './stars';
 
 // All are centred on the origin.
 
@@ -50,13 +51,16 @@ export const windCloud: SceneElement = {
   detailPathData: 'M-120 44C-70 58 -20 50 24 46C62 42 70 74 50 78C40 80 34 70 42 64M-76 70Q-36 74 4 67',
 };
 
-export const sunburst: SceneElement = {
+export const glimmer: SceneElement = {
   accessibilityLabel: 'Glimmer',
-  paletteSlot: 'gold',
-  parts: [{ pathData: createCircle({ radius: 20 }) }],
+  parts: [sparkle, placeElement(twinkle, { x: 36, y: -38 }), placeElement(twinkle, { x: -34, y: 36, scale: 0.8 })],
+};
+
+export const dandelionSeed: SceneElement = {
+  accessibilityLabel: 'Dandelion seed',
   detailPathData: [
-    createRays({ count: 6, innerRadius: 32, outerRadius: 58 }),
-    createRays({ count: 6, innerRadius: 32, outerRadius: 44, startAngle: 0 }),
+    'M0 2Q0 16 -5 26',
+    createRays({ count: 5, innerRadius: 12, outerRadius: 24, startAngle: -170, endAngle: -10 }),
   ],
 };
 

@@ -34,7 +34,7 @@ const UPHOLSTERY_PATTERNS = [
 const wing: ScenePart = {
   name: 'wing',
   pathData:
-    'M-128 -256C-166 -284 -222 -256 -220 -194C-218 -130 -180 -100 -190 -10L-126 70C-120 -80 -150 -170 -128 -256Z',
+    'M-128 -256C-166 -284 -222 -256 -220 -194C-218 -130 -180 -100 -190 -10L-144 60C-120 -80 -150 -170 -128 -256Z',
   solidPathData: createDots(
     getPointsAlong('M-160 -246C-190 -246 -202 -220 -200 -192C-196 -136 -166 -110 -168 -40', { spacing: 24 }),
   ),
@@ -57,8 +57,8 @@ function createPair(part: ScenePart): ScenePart[] {
   return [part, placeElement(part, { isMirrored: true })];
 }
 
-/** Returns a wing chair from the front, centred on the origin. It is 515 wide, and its feet are at y 330. */
-export function createWingChair(random: Random): SceneElement {
+/** Returns a wing chair with `drape` between its arms, centred on the origin. It is 515 wide, and its feet are at y 330. */
+export function createWingChair(random: Random, drape: ScenePart): SceneElement {
   return {
     accessibilityLabel: 'Armchair',
     paletteSlot: 'pine',
@@ -69,7 +69,6 @@ export function createWingChair(random: Random): SceneElement {
         pathData: createSymmetricShape('M0 -296C-60 -296 -90 -270 -150 -250L-150 110'),
         parts: [random.pickItem(UPHOLSTERY_PATTERNS)],
       },
-      ...createPair(wing),
       {
         name: 'base',
         pathData: createSymmetricShape('M0 244C-50 244 -70 218 -160 222V140'),
@@ -83,6 +82,8 @@ export function createWingChair(random: Random): SceneElement {
         pathData: createSymmetricShape('M0 56C-60 56 -120 60 -160 84V164Q-80 176 0 176'),
         detailPathData: 'M-140 116Q0 96 140 116',
       },
+      drape,
+      ...createPair(wing),
       ...createPair(arm),
     ],
   };

@@ -1,13 +1,12 @@
 import { getCountForDensity } from '../composition';
 import { broadLeaf } from '../elements/leaves';
 import { PAGE_CENTRE } from '../engine/page';
+import { isPageCrowded } from '../framing';
 import { createDots, getRadialPlacements } from '../kit/patterns';
 import { createCircle, createRosette } from '../kit/shapes';
 import { placeElement, type ScenePart } from '../sceneElement';
 
 import type { OrnamentContext } from './ornament';
-
-const CROWDED_SCALE = 0.88;
 
 // Each bed is drawn around an origin at the bottom centre of the frame.
 
@@ -62,9 +61,20 @@ function createLeafFan({ random, motifs }: OrnamentContext): ScenePart[] {
   ];
 }
 
+/** One bloom between two pairs of leaves, for a crowded page. */
+function createSingleBloom({ random, motifs }: OrnamentContext): ScenePart[] {
+  const leaf = random.pickItem(motifs.leaves);
+  return [
+    ...addMirroredCopy(placeElement(leaf, { x: 60, y: -10, rotation: 72 })),
+    ...addMirroredCopy(placeElement(leaf, { x: 36, y: -50, rotation: 42 })),
+    placeElement(random.pickItem(motifs.blooms), { y: -50, scale: 1.1 }),
+  ];
+}
+
 /** The ornament of the stomach: it rises from the bottom centre. */
 export function createBed(context: OrnamentContext): ScenePart[] {
-  const parts = context.random.pickItem([createPosy, createRisingMandala, createLeafFan])(context);
-  const scale = context.bodyAreas.length > 2 ? CROWDED_SCALE : 1;
-  return [placeElement({ parts }, { x: PAGE_CENTRE, y: context.frame.bottom, scale })];
+  const parts = isPageCrowded(context)
+    ? createSingleBloom(context)
+    : context.random.pickItem([createPosy, createRisingMandala, createLeafFan])(context);
+  return [placeElement({ parts }, { x: PAGE_CENTRE, y: context.frame.bottom })];
 }

@@ -1,12 +1,19 @@
 import { getCountForDensity } from '../composition';
 import { createSprig } from '../elements/plants';
 import { PAGE_CENTRE } from '../engine/page';
+import { isPageCrowded } from '../framing';
 import { createScallops, getPointsAlong, spreadEvenly } from '../kit/alongPath';
-import { createDots, createRays } from '../kit/patterns';
+import { joinIntoShape, repeatPath } from '../kit/paths';
+import { createDots, createRays, getRadialPlacements } from '../kit/patterns';
 import { createArc, createCircle } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
+import { hasWideHalo } from './halo';
 import { mirrorAcrossPage, type OrnamentContext } from './ornament';
+
+/** How far the canopy hangs below the frame, in page units. */
+const CANOPY_DEPTHS = { full: 165, compact: 80 };
+const LACE_SCALLOP_COUNT = 7;
 
 /** Two leafy boughs from the top corners that meet at a bloom. */
 function createGarland({ random, density, frame, motifs }: OrnamentContext): ScenePart[] {
@@ -113,7 +120,32 @@ function createFringe({ random, density, frame, motifs }: OrnamentContext): Scen
   return [hangLeaf(0), side, mirrorAcrossPage(side)];
 }
 
+/** One narrow band of lace, for a crowded page. */
+function createLaceEdging({ frame }: OrnamentContext): ScenePart[] {
+  const width = (frame.right - frame.left) / LACE_SCALLOP_COUNT;
+  const hem = createScallops(`M${frame.left - width} 34H${frame.right + width}`, { width, height: -44 });
+  const centres = spreadEvenly(LACE_SCALLOP_COUNT, frame.left + width / 2, frame.right - width / 2).map((x) => ({ x }));
+  const eyelets = createDots(getRadialPlacements({ y: 14, count: 5, radius: 44, startAngle: 30, endAngle: 150 }), 4.5);
+  const lace: SceneElement = {
+    accessibilityLabel: 'Canopy',
+    paletteSlot: 'rose',
+    pathData: joinIntoShape(hem, `M${frame.right + width} -20H${frame.left - width}`),
+    solidPathData: repeatPath([eyelets, 'M0 14Q12 30 0 40Q-12 30 0 14Z'], centres),
+  };
+  return [placeElement(lace, { y: frame.top })];
+}
+
+function needsCompactCanopy(context: OrnamentContext): boolean {
+  return isPageCrowded(context) || hasWideHalo(context);
+}
+
+export function getCanopyDepth(context: OrnamentContext): number {
+  return needsCompactCanopy(context) ? CANOPY_DEPTHS.compact : CANOPY_DEPTHS.full;
+}
+
 /** The ornament of the head: it spans the top of the page. */
 export function createCanopy(context: OrnamentContext): ScenePart[] {
-  return context.random.pickItem([createGarland, createValance, createFringe])(context);
+  return needsCompactCanopy(context)
+    ? createLaceEdging(context)
+    : context.random.pickItem([createGarland, createValance, createFringe])(context);
 }

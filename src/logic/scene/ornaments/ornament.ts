@@ -1,9 +1,12 @@
+import type { Point } from '../../../types/geometry';
 import { PAGE_SIZE } from '../../../types/lineArt';
 import type { MotifSet, SceneContext } from '../composition';
 import { placeElement, type ScenePart } from '../sceneElement';
 
 export interface OrnamentContext extends SceneContext {
   motifs: MotifSet;
+  /** Measures how much of the composition lies within `reach` of `centre`; 0 where it is open. */
+  countObstaclesNear: (centre: Point, reach: number) => number;
 }
 
 export type OrnamentFactory = (context: OrnamentContext) => ScenePart[];

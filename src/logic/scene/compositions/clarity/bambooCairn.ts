@@ -1,22 +1,23 @@
+import { PAGE_SIZE } from '../../../../types/lineArt';
 import type { Composition, Focus, SceneContext } from '../../composition';
 import { createBamboo } from '../../elements/bamboo';
 import { CAIRN_HEIGHT, createCairn } from '../../elements/cairn';
 import { mountain } from '../../elements/land';
 import { createRippleRings } from '../../elements/stillWater';
+import { PAGE_CENTRE } from '../../engine/page';
+import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { closeBelow, createContour } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { CLARITY_MOTIFS } from './clarityMotifs';
-import {
-  CLEAR_SKY,
-  createHazySun,
-  createOpenWater,
-  createPebbleHeap,
-  getUprightPlacement,
-  hasAnyArea,
-  omitForAreas,
-  placeInCorner,
-} from './waterside';
+import { CLEAR_SKY, createHazySun, createOpenWater, createPebbleHeap, placeInCorner } from './waterside';
+
+const CAIRN_FIT: SubjectFit = {
+  bounds: { left: -270, top: -CAIRN_HEIGHT, right: 270, bottom: 10 },
+  maxScale: 1.1,
+  groundDepth: 120,
+  target: { x: PAGE_CENTRE, y: PAGE_SIZE },
+};
 
 function createHill(context: SceneContext, horizonY: number): ScenePart {
   const ridge = createContour(context, { y: horizonY - 72, amplitude: 22, wavelength: 560 });
@@ -59,7 +60,7 @@ export const bambooCairn: Composition = {
   motifs: CLARITY_MOTIFS,
   createLayout: (context) => {
     const { random } = context;
-    const base = getUprightPlacement(context, { height: CAIRN_HEIGHT, bottomMargin: 130 });
+    const base = fitSubject(context, CAIRN_FIT);
     const horizonY = base.y - 200 * base.scale;
     const hasGrove = !hasAnyArea(context, 'hands', 'throat') && random.getBoolean(0.8);
 

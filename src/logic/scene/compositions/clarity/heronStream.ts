@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '../../../../types/lineArt';
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
 import { flatRock } from '../../elements/boulders';
 import { createHeron } from '../../elements/heron';
@@ -5,14 +6,25 @@ import { iris } from '../../elements/iris';
 import { mountain } from '../../elements/land';
 import { bulrush } from '../../elements/plants';
 import { createPebbles } from '../../elements/riverStones';
-import { createCurrents, createWaveFans } from '../../elements/stillWater';
+import { createCurrents } from '../../elements/stillWater';
+import { createWaveRows, ringedFanWave } from '../../elements/swells';
 import { createWillowStrands } from '../../elements/willowStrands';
+import { PAGE_CENTRE } from '../../engine/page';
+import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { CLARITY_MOTIFS } from './clarityMotifs';
-import { CLEAR_SKY, createHazySun, getUprightPlacement, hasAnyArea, omitForAreas } from './waterside';
+import { CLEAR_SKY, createHazySun } from './waterside';
 
 const HERON_HEIGHT = 600;
+const HERON_FIT: SubjectFit = {
+  bounds: { left: -300, top: -HERON_HEIGHT - 20, right: 300, bottom: 100 },
+  maxScale: 1.1,
+  minScaleForWidth: 1.1,
+  groundDepth: 126,
+  target: { x: PAGE_CENTRE, y: PAGE_SIZE },
+};
+const FAN_ROWS = { x: 42, spacingX: 184, spacingY: 58, scale: 0.84 };
 const BANK_PLANTS: ScenePart[] = [
   { ...iris, isOptional: true },
   placeElement({ ...bulrush, isOptional: true }, { scaleX: 1.05, scaleY: 1.3 }),
@@ -22,7 +34,7 @@ const BANK_PLANTS: ScenePart[] = [
 function createBankPlants(context: SceneContext, waterY: number): { tallPlant: ScenePart; shortPlant: ScenePart } {
   const { random, frame } = context;
   const [firstPlant, secondPlant] = random.shuffleItems(BANK_PLANTS);
-  const tallScale = hasAnyArea(context, 'throat', 'chest') ? 0.86 : 1.02;
+  const tallScale = hasAnyArea(context, 'throat') ? 0.86 : 1.02;
   return {
     tallPlant: placeElement(firstPlant, { x: frame.left + 116, y: waterY + 40, scale: tallScale }),
     shortPlant: placeElement(
@@ -51,16 +63,17 @@ function createNearWater(context: SceneContext, feet: Focus): ScenePart {
   const { random, density, frame } = context;
   const top = feet.y + 92 * feet.scale;
   return density > random.getNumber(0.1, 0.6)
-    ? createWaveFans({ top: top - 16, bottom: frame.bottom })
+    ? { parts: createWaveRows([ringedFanWave], { ...FAN_ROWS, y: top + 88, maxY: frame.bottom + 68 }) }
     : createCurrents(context, { top, bottom: frame.bottom });
 }
 
 export const heronStream: Composition = {
   id: 'clarity-heron-stream',
   motifs: CLARITY_MOTIFS,
+  haloScale: 1.28,
   createLayout: (context) => {
     const { random, density, frame } = context;
-    const feet = getUprightPlacement(context, { height: HERON_HEIGHT, bottomMargin: 230 });
+    const feet = fitSubject(context, HERON_FIT);
     const farWaterY = feet.y - 10;
     // Only the bowed head fits inside the chest halo.
     const poseName = hasAnyArea(context, 'chest') || random.getBoolean() ? 'bowed' : 'upright';
@@ -79,8 +92,8 @@ export const heronStream: Composition = {
       backdrop: [placeElement({ parts: distantView }, feet)],
       scenery: [
         ...omitForAreas(context, ['head', 'throat', 'chest'], [willow]),
-        ...(hasMountain ? [] : [tallPlant]),
-        ...omitForAreas(context, ['whole_body', 'not_sure'], [shortPlant]),
+        ...(hasMountain ? [] : omitForAreas(context, ['chest'], [tallPlant])),
+        ...omitForAreas(context, ['chest', 'whole_body', 'not_sure'], [shortPlant]),
         createCurrents(context, { top: farWaterY, bottom: farWaterY + 60 }),
         placeElement(createPerch(context), feet),
         createNearWater(context, feet),

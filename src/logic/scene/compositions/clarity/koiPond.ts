@@ -1,20 +1,25 @@
-import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
+import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
 import { createKoi, KOI_MARKINGS } from '../../elements/koi';
 import { createLilyPad, starWaterLily } from '../../elements/lilyPads';
 import { createPebbles } from '../../elements/riverStones';
 import { createBrokenRings } from '../../elements/stillWater';
+import { PAGE_CENTRE } from '../../engine/page';
+import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
+import { POND_WEATHER } from '../../weather';
 
 import { CLARITY_MOTIFS } from './clarityMotifs';
-import { hasAnyArea, MAX_SUBJECT_X, omitForAreas } from './waterside';
 
 const PAIRED_SPINE = 'M-236 -24C-206 -204 -10 -224 106 -84';
 const SOLITARY_SPINE = 'M-100 110C-180 -60 -70 -220 110 -224';
 const RING_RADII = [290, 318, 346];
-/** The height of open water that the koi need at scale 1. */
-const KOI_SPAN = 740;
-/** The height that an ornament along the top or the bottom takes from the open water. */
-const ORNAMENT_DEPTH = 170;
+const KOI_FIT: SubjectFit = {
+  bounds: { left: -390, top: -340, right: 390, bottom: 340 },
+  maxScale: 1.06,
+  minScaleForWidth: 1,
+  target: { x: PAGE_CENTRE, y: PAGE_CENTRE },
+  haloPlacement: { x: 18, y: -4, scale: 0.7 },
+};
 
 // The stones and the lilies are drawn for the upper left corner.
 
@@ -47,8 +52,12 @@ function createBanks(context: SceneContext): ScenePart[] {
   return [
     placeElement(createStones(), { x: left, y: bottom, rotation: -90 }),
     placeElement(lowerRight, { x: right, y: bottom, rotation: 180 }),
-    ...omitForAreas(context, ['head', 'throat'], [placeElement(createStones(), { x: right, y: top, rotation: 90 })]),
-    ...omitForAreas(context, ['head', 'throat', 'not_sure', 'whole_body'], [createLilyCluster(context)]),
+    ...omitForAreas(
+      context,
+      ['head', 'throat', 'chest'],
+      [placeElement(createStones(), { x: right, y: top, rotation: 90 })],
+    ),
+    ...omitForAreas(context, ['head', 'throat', 'chest', 'not_sure', 'whole_body'], [createLilyCluster(context)]),
   ];
 }
 
@@ -91,26 +100,15 @@ function createKoiAroundLily({ random }: SceneContext): ScenePart {
   );
 }
 
-function getOpenWaterPlacement(context: SceneContext): Focus {
-  const { focus, frame } = context;
-  const top = frame.top + (hasAnyArea(context, 'head', 'throat') ? ORNAMENT_DEPTH : 0);
-  const bottom = frame.bottom - (hasAnyArea(context, 'stomach') ? ORNAMENT_DEPTH : 0);
-  const maxScale = hasAnyArea(context, 'whole_body', 'not_sure') ? 1 : 1.06;
-  return {
-    x: Math.min(focus.x, MAX_SUBJECT_X),
-    y: (top + bottom) / 2,
-    scale: Math.min(maxScale, (bottom - top) / KOI_SPAN),
-  };
-}
-
 export const koiPond: Composition = {
   id: 'clarity-koi-pond',
-  motifs: CLARITY_MOTIFS,
+  motifs: { ...CLARITY_MOTIFS, weather: POND_WEATHER },
+  haloScale: 1.26,
   createLayout: (context) => {
     const hasRoomForPair = !hasAnyArea(context, 'hands', 'chest');
     const koi =
       hasRoomForPair && context.random.getBoolean(0.85) ? createCirclingPair(context) : createKoiAroundLily(context);
-    const centre = getOpenWaterPlacement(context);
+    const centre = fitSubject(context, KOI_FIT);
 
     return {
       background: createPond(context),

@@ -1,4 +1,4 @@
-import type { Composition, Focus, SceneContext } from '../../composition';
+import type { Composition, SceneContext } from '../../composition';
 import { lotus } from '../../elements/flowers';
 import { createLilyPad } from '../../elements/lilyPads';
 import { standingLotusBud, standingLotusLeaf } from '../../elements/lotusStems';
@@ -6,12 +6,21 @@ import { createOpenLotus } from '../../elements/openLotus';
 import { createPebbles, steppingStone } from '../../elements/riverStones';
 import { createRippleRings } from '../../elements/stillWater';
 import { stoneLantern } from '../../elements/stoneLantern';
+import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { repeatPath } from '../../kit/paths';
 import { createDots, createRays, getRadialPlacements } from '../../kit/patterns';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { CLARITY_MOTIFS } from './clarityMotifs';
-import { CLEAR_SKY, createOpenWater, hasAnyArea, omitForAreas, placeInCorner } from './waterside';
+import { CLEAR_SKY, createOpenWater, placeInCorner } from './waterside';
+
+const LOTUS_FIT: SubjectFit = {
+  bounds: { left: -310, top: -270, right: 310, bottom: 220 },
+  maxScale: 1.06,
+  minScale: 0.94,
+  target: { x: 490, y: 490 },
+  haloPlacement: { x: 0, y: 32, scale: 1 },
+};
 
 const LONG_RAY_FAN = { count: 5, startAngle: -116, endAngle: -64 };
 const SHORT_RAY_FAN = { count: 6, startAngle: -122.5, endAngle: -57.5 };
@@ -41,18 +50,6 @@ const glow: ScenePart = {
     },
   ],
 };
-
-function getLotusPlacement(context: SceneContext): Focus {
-  const { focus } = context;
-  if (hasAnyArea(context, 'chest')) {
-    return { ...focus, y: focus.y + 30 };
-  }
-  return {
-    x: hasAnyArea(context, 'not_sure') ? 550 : 490,
-    y: 490,
-    scale: hasAnyArea(context, 'hands') ? 0.94 : 1.06,
-  };
-}
 
 function createStems(context: SceneContext, waterY: number): ScenePart[] {
   const { random, frame } = context;
@@ -104,7 +101,7 @@ export const lotusGarden: Composition = {
   id: 'clarity-lotus-garden',
   motifs: CLARITY_MOTIFS,
   createLayout: (context) => {
-    const centre = getLotusPlacement(context);
+    const centre = fitSubject(context, LOTUS_FIT);
     const waterY = centre.y + 92;
     const ripples = placeElement(createRippleRings({ innerRadius: 340, count: context.density > 0.2 ? 1 : 0 }), {
       y: 166,

@@ -1,28 +1,13 @@
-import type { BodyArea } from '../../../../types/checkIn';
 import type { Point } from '../../../../types/geometry';
-import type { Focus, SceneContext } from '../../composition';
+import type { SceneContext } from '../../composition';
 import { createPebbles } from '../../elements/riverStones';
 import { waterGlint } from '../../elements/stillWater';
+import { hasAnyArea } from '../../framing';
 import { closeBelow } from '../../kit/contours';
 import { createCircle } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 export const CLEAR_SKY: SceneElement = { accessibilityLabel: 'Sky', paletteSlot: 'sky', hasWeather: true };
-
-/** How far below the top of the frame each body area lets an upright subject begin. */
-const UPRIGHT_SUBJECT_TOPS: Record<BodyArea, number> = {
-  head: 186,
-  throat: 200,
-  chest: 210,
-  stomach: 80,
-  hands: 90,
-  whole_body: 40,
-  not_sure: 160,
-};
-const BED_CLEARANCE = 80;
-const MIN_SUBJECT_SCALE = 0.86;
-/** These subjects are wider than `SUBJECT_RADIUS`, so they cannot follow the focus all the way to the right. */
-export const MAX_SUBJECT_X = 590;
 
 /** A heap in the lower left corner, from back to front. `y` is measured from the bottom of the frame. */
 const CORNER_PEBBLES = [
@@ -32,30 +17,6 @@ const CORNER_PEBBLES = [
   { x: 244, y: -20, radiusX: 84, radiusY: 50, rotation: -4 },
   { x: 84, y: -26, radiusX: 104, radiusY: 60, rotation: 4 },
 ];
-
-export function hasAnyArea({ bodyAreas }: SceneContext, ...areas: BodyArea[]): boolean {
-  return areas.some((area) => bodyAreas.includes(area));
-}
-
-/** Returns `parts`, or nothing when the ornament of one of `areas` needs their space. */
-export function omitForAreas(context: SceneContext, areas: BodyArea[], parts: ScenePart[]): ScenePart[] {
-  return hasAnyArea(context, ...areas) ? [] : parts;
-}
-
-/**
- * Returns the placement of the base of a narrow subject, `bottomMargin` above the bottom of the frame, with the scale at
- * which its `height` spans the space that the ornaments leave.
- */
-export function getUprightPlacement(
-  context: SceneContext,
-  { height, bottomMargin }: { height: number; bottomMargin: number },
-): Focus {
-  const { focus, frame, bodyAreas } = context;
-  const top = Math.max(...bodyAreas.map((area) => UPRIGHT_SUBJECT_TOPS[area])) + frame.top;
-  const bottom = frame.bottom - bottomMargin - (hasAnyArea(context, 'stomach') ? BED_CLEARANCE : 0);
-  const scale = Math.max(MIN_SUBJECT_SCALE, (bottom - top) / height);
-  return { x: Math.min(focus.x, MAX_SUBJECT_X), y: top + height * scale, scale };
-}
 
 export function createOpenWater(accessibilityLabel: string, horizonY: number): SceneElement {
   return {

@@ -3,9 +3,11 @@ import { camellia, daisy, wildRose } from '../../elements/flowers';
 import { bayLeaf, heartLeaf, roundLeaf } from '../../elements/leaves';
 import { biscuit, mitten, stitchedHeart } from '../../elements/teatime';
 import { placeElement } from '../../sceneElement';
+import { EVENING_WEATHER } from '../../weather';
 
 export const COMFORT_MOTIFS: MotifSet = {
   charms: [placeElement(stitchedHeart, { y: -14 }), mitten, biscuit],
   leaves: [bayLeaf, heartLeaf, roundLeaf],
   blooms: [camellia, daisy, wildRose],
+  weather: EVENING_WEATHER,
 };

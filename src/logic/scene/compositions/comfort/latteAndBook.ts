@@ -6,10 +6,11 @@ import { openBook } from '../../elements/books';
 import { planks } from '../../elements/interiors';
 import { createLatte } from '../../elements/latte';
 import { biscuit, jamBiscuit } from '../../elements/teatime';
+import { hasAnyArea } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { COMFORT_MOTIFS } from './comfortMotifs';
-import { hasAnyBodyArea, pickBlanketStyle } from './room';
+import { pickBlanketStyle } from './room';
 
 /** The blanket is thrown across the page from its top left corner. */
 const BLANKET_CREASES = [
@@ -28,12 +29,15 @@ const biscuits: ScenePart = {
   parts: [placeElement(biscuit, { x: 108, y: 92, scale: 1.15 }), jamBiscuit],
 };
 
-/** Pendants and drifting leaves would be lost against the knit, so the blanket is turned to leave bare floor behind them. */
-function getBlanketPlacement({ bodyAreas }: SceneContext): Placement {
-  if (bodyAreas.includes('throat')) {
+/** An ornament would be lost against the knit, so the blanket is turned to leave bare floor behind it. */
+function getBlanketPlacement(context: SceneContext): Placement {
+  if (hasAnyArea(context, 'head', 'throat')) {
     return { x: -240, y: 760, rotation: -40 };
   }
-  return bodyAreas.includes('not_sure') ? { x: 850, y: -230, rotation: 50 } : {};
+  if (hasAnyArea(context, 'hands')) {
+    return { x: 500, y: -40, rotation: 42, scale: 0.86 };
+  }
+  return hasAnyArea(context, 'not_sure') ? { x: 850, y: -230, rotation: 50 } : {};
 }
 
 export const latteAndBook: Composition = {
@@ -44,7 +48,7 @@ export const latteAndBook: Composition = {
     const style = pickBlanketStyle(context, [createCableKnit, createNordicKnit]);
     const blanket = createBlanket({ creases: BLANKET_CREASES, ...style });
     // The book moves up when the bed or a sprig would cover it and the top of the page is free.
-    const isBookAbove = hasAnyBodyArea(context, ['stomach', 'hands']) && !hasAnyBodyArea(context, ['head', 'throat']);
+    const isBookAbove = hasAnyArea(context, 'stomach', 'hands') && !hasAnyArea(context, 'head', 'throat');
     const bookPlacement = isBookAbove ? { x: -150, y: -290, rotation: -16 } : { x: -210, y: 290, rotation: 18 };
     return {
       background: planks,

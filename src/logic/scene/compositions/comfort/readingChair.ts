@@ -1,28 +1,31 @@
 import type { Random } from '../../../random';
-import type { Composition, Focus } from '../../composition';
+import type { Composition, Focus, SceneContext, SceneLayout } from '../../composition';
 import { createCableKnit, createFairIsle, createQuilting } from '../../elements/blanketPatterns';
 import { createBlanket } from '../../elements/blankets';
 import { ballOfWool, braidedRug, floorLamp, pedestalTable, pressedFlowerPicture } from '../../elements/furnishings';
-import { floorboards } from '../../elements/interiors';
+import { floorboards, sprigWallpaper, vineWallpaper } from '../../elements/interiors';
 import { createSmallMug } from '../../elements/mugs';
 import { steamWisps } from '../../elements/steam';
-import { archedWindow, createRoundWindow } from '../../elements/windows';
+import { archedWindow, createRoundWindow, windowSky } from '../../elements/windows';
 import { createWingChair } from '../../elements/wingChair';
 import { PAGE_CENTRE } from '../../engine/page';
+import { hasAnyArea, omitForAreas } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { COMFORT_MOTIFS } from './comfortMotifs';
-import { getWall, hasAnyBodyArea, pickBlanketStyle, PICTURE_WINDOW } from './room';
+import { pickBlanketStyle, PICTURE_WINDOW } from './room';
+import { createWindowView } from './windowView';
 
 const FLOOR_Y = 257;
+const VALLEY_Y = 230;
 const MAX_ROOM_SCALE = 0.94;
 
-/** The throw hangs from the back of the chair, over its arm and seat. */
+/** The throw hangs from the back of the chair and spills over its seat, leaving both arms and legs in view. */
 const THROW_CREASES = [
-  'M44 -300C24 -190 96 -90 76 20C66 80 20 110 10 170C4 210 6 230 0 262',
-  'M106 -296C104 -180 150 -90 138 10C128 80 100 130 98 306',
-  'M166 -286C190 -180 180 -100 200 -20C216 60 190 150 204 312',
-  'M218 -262C256 -200 226 -110 248 -50C304 -10 274 130 300 262',
+  'M-6 -304C-16 -200 44 -90 20 10C4 70 -70 100 -86 170C-94 210 -92 240 -100 270',
+  'M48 -304C44 -190 96 -90 76 14C60 84 -16 130 -28 304',
+  'M102 -294C104 -190 140 -100 128 10C116 90 50 140 44 310',
+  'M150 -270C176 -200 160 -100 170 -10C190 110 100 130 116 278',
 ];
 
 const COMPANIONS = [
@@ -30,7 +33,7 @@ const COMPANIONS = [
   placeElement(pressedFlowerPicture, { x: 412, y: -250 }),
 ];
 
-const woolOnRug: ScenePart = { isOptional: true, parts: [braidedRug, placeElement(ballOfWool, { x: -130, y: -72 })] };
+const woolOnRug: ScenePart = { isOptional: true, parts: [braidedRug, placeElement(ballOfWool, { x: 150, y: -72 })] };
 
 function createMugOnTable(random: Random): ScenePart {
   const mug = placeElement(createSmallMug(random), { x: 14, y: -250, isMirrored: true });
@@ -42,30 +45,33 @@ function getRoomPlacement(focus: Focus): Focus {
   return { x: Math.max(PAGE_CENTRE, focus.x - 55), y: focus.y, scale: Math.min(focus.scale, MAX_ROOM_SCALE) };
 }
 
+/** The halo would hide the arched window, and strings and trails would cross it, so those get a wider view. */
+function createSetting(context: SceneContext, room: Focus): Pick<SceneLayout, 'background' | 'backdrop'> {
+  if (hasAnyArea(context, 'throat', 'not_sure')) {
+    return { background: windowSky, backdrop: createWindowView(context, room.y + VALLEY_Y) };
+  }
+  const roomWindow = hasAnyArea(context, 'chest')
+    ? createRoundWindow(PICTURE_WINDOW)
+    : placeElement(placeElement(archedWindow, { x: -266, y: FLOOR_Y }), room);
+  return { background: hasAnyArea(context, 'head') ? sprigWallpaper : vineWallpaper, backdrop: [roomWindow] };
+}
+
 export const readingChair: Composition = {
   id: 'comfort-reading-chair',
   motifs: COMFORT_MOTIFS,
   createLayout: (context) => {
-    const { random, focus, bodyAreas } = context;
+    const { random, focus } = context;
     const room = getRoomPlacement(focus);
-    // The halo would hide the arched window.
-    const roomWindow = bodyAreas.includes('chest')
-      ? createRoundWindow(PICTURE_WINDOW)
-      : placeElement(placeElement(archedWindow, { x: -266, y: FLOOR_Y }), room);
-    const companions = hasAnyBodyArea(context, ['chest', 'not_sure']) ? [] : [random.pickItem(COMPANIONS)];
+    const companions = omitForAreas(context, ['throat', 'chest', 'not_sure'], [random.pickItem(COMPANIONS)]);
     const style = pickBlanketStyle(context, [createQuilting, createFairIsle, createCableKnit]);
-    const chair = { ...createWingChair(random), isSubject: true };
+    const drape = createBlanket({ creases: THROW_CREASES, startSag: -0.22, ...style });
     return {
-      background: getWall(context),
-      backdrop: [roomWindow],
+      ...createSetting(context, room),
       scenery: [
         placeElement(floorboards, { y: FLOOR_Y }),
         { isOptional: true, parts: companions },
         placeElement(woolOnRug, { x: 120, y: 550 }),
-        placeElement(
-          { parts: [chair, createBlanket({ creases: THROW_CREASES, startSag: -0.22, ...style })] },
-          { x: 60, y: 50 },
-        ),
+        placeElement({ ...createWingChair(random, drape), isSubject: true }, { x: 60, y: 50 }),
       ].map((part) => placeElement(part, room)),
       foreground: [placeElement(placeElement(createMugOnTable(random), { x: -306, y: 490 }), room)],
     };

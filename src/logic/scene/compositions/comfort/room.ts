@@ -1,10 +1,10 @@
-import type { BodyArea } from '../../../../types/checkIn';
 import type { SceneContext, SceneLayout } from '../../composition';
 import type { BlanketPattern, BlanketStyle } from '../../elements/blankets';
 import { createFringe, createTassels } from '../../elements/blanketTrims';
-import { sprigWallpaper, vineWallpaper } from '../../elements/interiors';
+import { vineWallpaper } from '../../elements/interiors';
 import { steamPlume, steamWisps } from '../../elements/steam';
 import { createRoundWindow, windowSky } from '../../elements/windows';
+import { hasAnyArea } from '../../framing';
 import type { SceneElement, ScenePart } from '../../sceneElement';
 
 /** Runs off both sides of the page, and is large enough to hold the chest halo. */
@@ -18,26 +18,17 @@ export function pickBlanketStyle({ random, density }: SceneContext, patterns: Bl
   return { pattern: random.pickItem(patterns), trim: hasTassels ? createTassels : createFringe };
 }
 
-export function hasAnyBodyArea({ bodyAreas }: SceneContext, areas: BodyArea[]): boolean {
-  return areas.some((area) => bodyAreas.includes(area));
-}
-
-/** The wall has no stripes behind pendants and drifting leaves, whose strings and trails would cross them. */
-export function getWall(context: SceneContext): SceneElement {
-  return hasAnyBodyArea(context, ['throat', 'not_sure']) ? sprigWallpaper : vineWallpaper;
-}
-
 /** Returns a window as wide as the page. Its frame is left out where an ornament would run along it or leave no room for weather. */
 export function createPictureWindow(
   context: SceneContext,
   view: ScenePart[],
 ): Pick<SceneLayout, 'background' | 'backdrop'> {
-  return hasAnyBodyArea(context, ['head', 'throat', 'chest', 'whole_body', 'not_sure'])
+  return hasAnyArea(context, 'head', 'throat', 'chest', 'whole_body', 'not_sure')
     ? { background: windowSky, backdrop: view }
     : { background: vineWallpaper, backdrop: [createRoundWindow(PICTURE_WINDOW, view)] };
 }
 
 /** The steam stays low under a canopy, pendants or a border, and inside a halo. */
 export function getSteam(context: SceneContext): SceneElement {
-  return hasAnyBodyArea(context, ['head', 'throat', 'chest', 'whole_body']) ? steamWisps : steamPlume;
+  return hasAnyArea(context, 'head', 'throat', 'chest', 'whole_body') ? steamWisps : steamPlume;
 }

@@ -7,10 +7,11 @@ import { createFoldedBlanket, foldedBlanketTop } from '../../elements/foldedBlan
 import { floorboards, vineWallpaper } from '../../elements/interiors';
 import { createTeacup } from '../../elements/teacups';
 import { createRoundWindow } from '../../elements/windows';
+import { hasAnyArea } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { COMFORT_MOTIFS } from './comfortMotifs';
-import { createPictureWindow, getSteam, hasAnyBodyArea } from './room';
+import { createPictureWindow, getSteam } from './room';
 import { createWindowView } from './windowView';
 
 const ROUND_WINDOW = { x: 500, y: 450, radius: 370 };
@@ -49,7 +50,7 @@ export const teacupOnBlankets: Composition = {
   createLayout: (context) => {
     const { random, focus } = context;
     // Only the canopy and the bed keep clear of the round window's frame.
-    const setting = hasAnyBodyArea(context, ['throat', 'chest', 'hands', 'whole_body', 'not_sure'])
+    const setting = hasAnyArea(context, 'throat', 'chest', 'hands', 'whole_body', 'not_sure')
       ? createPictureWindow(context, createWindowView(context, focus.y + 240 * focus.scale))
       : { background: vineWallpaper, backdrop: [createRoundWindow(ROUND_WINDOW)] };
     return {

@@ -9,10 +9,11 @@ import { createSmallMug } from '../../elements/mugs';
 import { createSleepingCat } from '../../elements/sleepingCat';
 import { steamWisps } from '../../elements/steam';
 import { curtain, valance, windowSky } from '../../elements/windows';
+import { hasAnyArea } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { COMFORT_MOTIFS } from './comfortMotifs';
-import { hasAnyBodyArea, pickBlanketStyle } from './room';
+import { pickBlanketStyle } from './room';
 
 /** The blanket is heaped along the seat from the right, and falls over its edge. */
 const SWEEPING_CREASES = [
@@ -50,7 +51,7 @@ function createCurtains(context: SceneContext): ScenePart[] {
     placeElement(curtain, { x: frame.left, y }),
     placeElement(curtain, { x: frame.right, y, isMirrored: true }),
   ];
-  return hasAnyBodyArea(context, ['head', 'chest', 'whole_body', 'not_sure']) ? curtains : [...curtains, valance];
+  return hasAnyArea(context, 'head', 'chest', 'whole_body', 'not_sure') ? curtains : [...curtains, valance];
 }
 
 function createFloweredCushion(random: Random): ScenePart {

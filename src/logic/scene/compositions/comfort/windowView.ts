@@ -3,12 +3,11 @@ import { cottage } from '../../elements/cottages';
 import { mountain } from '../../elements/land';
 import { fir, poplar } from '../../elements/trees';
 import { PAGE_CENTRE } from '../../engine/page';
+import { hasAnyArea } from '../../framing';
 import { createDashes } from '../../kit/alongPath';
 import { closeBelow } from '../../kit/contours';
 import { placePath } from '../../kit/paths';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
-
-import { hasAnyBodyArea } from './room';
 
 const RIDGE = 'M-780 -20C-600 -10 -500 -80 -360 -70C-220 -60 -140 0 0 0C140 0 220 -70 360 -76C480 -80 560 -20 780 -30';
 
@@ -40,8 +39,7 @@ export function createWindowView(context: SceneContext, y: number): ScenePart[] 
     .map((side) => ({ x: PAGE_CENTRE + side * HILLTOP_OFFSET.x, y: y + HILLTOP_OFFSET.y, isMirrored: side > 0 }))
     .filter(
       ({ x }) =>
-        !hasAnyBodyArea(context, ['hands', 'chest']) &&
-        getDistanceFromSubject({ x, y: focus.y }, focus) > LANDMARK_CLEARANCE,
+        !hasAnyArea(context, 'hands', 'chest') && getDistanceFromSubject({ x, y: focus.y }, focus) > LANDMARK_CLEARANCE,
     );
   return [
     ...hilltops.map((hilltop, index) => placeElement({ ...landmarks[index], isOptional: true }, hilltop)),

@@ -22,7 +22,7 @@ interface Glade {
 
 type GladeView = Pick<SceneLayout, 'backdrop' | 'scenery'>;
 
-/** From the frame to the middle of a trunk, in page units. The outermost pendant hangs down the middle of the trunk. */
+/** From the frame to the middle of a trunk, in page units. */
 const TRUNK_INSETS = { usual: 100, throat: 72, hands: 180, notSure: 290 };
 const NOMINAL_HALF_WIDTH = 350;
 const TRUNK_HALF_WIDTH = 56;

@@ -1,12 +1,22 @@
 import { range } from 'es-toolkit';
 
+import { PAGE_SIZE } from '../../../../types/lineArt';
 import { getCountForDensity, type SceneContext } from '../../composition';
 import { crocus, primrose, tulipPlant } from '../../elements/meadowFlowers';
 import { grassTuft, seedHeads } from '../../elements/plants';
+import { PAGE_CENTRE } from '../../engine/page';
 import { closeBelow, getContourPoint } from '../../kit/contours';
 import { createDividers } from '../../kit/patterns';
 import { mirrorAcrossPage } from '../../ornaments/ornament';
 import type { PathSource, SceneElement, ScenePart } from '../../sceneElement';
+
+/** A pair of trees stands as low as it can, and spreads over the zones of the side ornaments before it shrinks. */
+export const TREE_PAIR = {
+  maxScale: 1,
+  minScale: 0.64,
+  minScaleForWidth: 0.8,
+  target: { x: PAGE_CENTRE, y: PAGE_SIZE },
+};
 
 /** In page units. */
 const FURROW_SPACING = 66;

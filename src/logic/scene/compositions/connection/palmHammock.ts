@@ -7,16 +7,21 @@ import { createLanternString, paperLantern } from '../../elements/paperLanterns'
 import { grassTuft } from '../../elements/plants';
 import { scallopShell, snailShell, starfish } from '../../elements/shells';
 import { speck } from '../../elements/stars';
+import { fitSubject, type SubjectFit } from '../../framing';
 import { createRays } from '../../kit/patterns';
 import { createCircle } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { CONNECTION_MOTIFS } from './connectionMotifs';
-import { getTreePairPlacement } from './treePairPlacement';
+import { TREE_PAIR } from './countryside';
 
 // The beach is drawn around an origin on the sand, midway between the palms.
 
-const PALMS_SIZE = { halfWidth: 480, height: 890, depth: 96, depthWithBed: 280 };
+const PALMS_FIT: SubjectFit = {
+  ...TREE_PAIR,
+  bounds: { left: -480, top: -890, right: 480, bottom: 60 },
+  groundDepth: 36,
+};
 const HORIZON_Y = -340;
 
 const settingSun: SceneElement = {
@@ -88,7 +93,7 @@ export const palmHammock: Composition = {
         hasWeather: true,
         scatters: [{ elements: [distantBird], count: 2 }],
       },
-      scenery: [placeElement({ parts }, getTreePairPlacement(context, PALMS_SIZE))],
+      scenery: [placeElement({ parts }, fitSubject(context, PALMS_FIT))],
     };
   },
 };

@@ -6,16 +6,20 @@ import { crocus } from '../../elements/meadowFlowers';
 import { createGinkgo, createOak } from '../../elements/spreadingTrees';
 import { createSpruce } from '../../elements/spruce';
 import { speck } from '../../elements/stars';
+import { fitSubject, type SubjectFit } from '../../framing';
 import { createScallops } from '../../kit/alongPath';
 import { closeBelow } from '../../kit/contours';
 import { joinIntoShape } from '../../kit/paths';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { CONNECTION_MOTIFS } from './connectionMotifs';
-import { createValleySides } from './countryside';
-import { getTreePairPlacement } from './treePairPlacement';
+import { createValleySides, TREE_PAIR } from './countryside';
 
-const TREES_SIZE = { halfWidth: 485, height: 585, depth: 380, depthWithBed: 560 };
+const TREES_FIT: SubjectFit = {
+  ...TREE_PAIR,
+  bounds: { left: -480, top: -585, right: 480, bottom: 340 },
+  groundDepth: 40,
+};
 
 const turf: SceneElement = {
   accessibilityLabel: 'Turf',
@@ -70,7 +74,7 @@ export const sharedRoots: Composition = {
   id: 'connection-shared-roots',
   motifs: CONNECTION_MOTIFS,
   createLayout: (context) => {
-    const ground = getTreePairPlacement(context, TREES_SIZE);
+    const ground = fitSubject(context, TREES_FIT);
     return {
       background: { accessibilityLabel: 'Sky', paletteSlot: 'sky', hasWeather: true },
       scenery: [

@@ -6,14 +6,19 @@ import { createEntwinedFoliage, entwinedTrunks, sharedCrown, type LeafSize } fro
 import { tulip, wildRose } from '../../elements/flowers';
 import { bayLeaf, heartLeaf } from '../../elements/leaves';
 import { carvedHeart } from '../../elements/woodlandCharms';
+import { fitSubject, type SubjectFit } from '../../framing';
 import { createContour } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { CONNECTION_MOTIFS } from './connectionMotifs';
-import { createMeadow, createValleySides } from './countryside';
-import { getTreePairPlacement } from './treePairPlacement';
+import { createMeadow, createValleySides, TREE_PAIR } from './countryside';
 
-const TREES_SIZE = { halfWidth: 440, height: 885, depth: 96, depthWithBed: 240 };
+const TREES_FIT: SubjectFit = {
+  ...TREE_PAIR,
+  bounds: { left: -440, top: -880, right: 440, bottom: 54 },
+  groundDepth: 40,
+  minScaleForWidth: 0.74,
+};
 /** From the ground to the origin of the crown, and to the centre of the circle that holds the leaves. */
 const CROWN_HEIGHT = 505;
 const FOLIAGE_CIRCLE = { height: 465, radius: 432 };
@@ -27,7 +32,7 @@ const MIN_SCALES = { medium: 0.8, small: 0.85 };
 function getGroundPlacement(context: SceneContext): Focus {
   const { focus, bodyAreas } = context;
   if (!bodyAreas.includes('chest')) {
-    return getTreePairPlacement(context, TREES_SIZE);
+    return fitSubject(context, TREES_FIT);
   }
   const scale = (SUBJECT_RADIUS * focus.scale + 10) / FOLIAGE_CIRCLE.radius;
   return { x: focus.x, y: focus.y + FOLIAGE_CIRCLE.height * scale, scale };

@@ -7,6 +7,7 @@ import { cherryTree, maple, pearTree } from '../../elements/leaningTrees';
 import { createLilyPad } from '../../elements/lilyPads';
 import { grassTuft, seedHeads } from '../../elements/plants';
 import { weepingWillow } from '../../elements/weepingWillow';
+import { fitSubject, type SubjectFit } from '../../framing';
 import { getPointsAlong } from '../../kit/alongPath';
 import { repeatPath } from '../../kit/paths';
 import { createDividers } from '../../kit/patterns';
@@ -14,13 +15,17 @@ import { createEllipse } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { CONNECTION_MOTIFS } from './connectionMotifs';
-import { getTreePairPlacement } from './treePairPlacement';
+import { TREE_PAIR } from './countryside';
 
 // The garden is drawn around an origin on the water, below the middle of the bridge.
 
-const GARDEN_SIZE = { halfWidth: 540, height: 650, depth: 300, depthWithBed: 340 };
+const GARDEN_FIT: SubjectFit = {
+  ...TREE_PAIR,
+  bounds: { left: -530, top: -650, right: 530, bottom: 130 },
+  groundDepth: 150,
+};
 /** Gives up the near water, so that the crowns stay below the pendants. */
-const LOWERED_GARDEN_SIZE = { ...GARDEN_SIZE, height: 760, depth: 170, depthWithBed: 300 };
+const LOWERED_GARDEN_FIT: SubjectFit = { ...GARDEN_FIT, bounds: { ...GARDEN_FIT.bounds, top: -740 }, groundDepth: 30 };
 
 const FURROW_STARTS = [350, 424, 498, 572].map((x) => ({ x, y: -250 }));
 
@@ -87,9 +92,7 @@ export const willowBridge: Composition = {
     ];
     return {
       background: { accessibilityLabel: 'Sky', paletteSlot: 'sky', hasWeather: true },
-      scenery: [
-        placeElement({ parts }, getTreePairPlacement(context, hasPendants ? LOWERED_GARDEN_SIZE : GARDEN_SIZE)),
-      ],
+      scenery: [placeElement({ parts }, fitSubject(context, hasPendants ? LOWERED_GARDEN_FIT : GARDEN_FIT))],
     };
   },
 };

@@ -4,13 +4,13 @@ import { mountain } from '../../elements/land';
 import { seaBream } from '../../elements/seaBream';
 import { WOODBLOCK_SUNS } from '../../elements/seaSuns';
 import { speck } from '../../elements/stars';
+import { hasAnyArea, fitSubject, ROUND_SUBJECT } from '../../framing';
 import { closeBelow, createCuspedContour } from '../../kit/contours';
 import { createDividers, createScales } from '../../kit/patterns';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';
-import { enlargeFocus, hasAnyArea, isSkyOpen } from './framing';
-import { createFlatSea } from './seascape';
+import { createFlatSea, isSkyOpen } from './seascape';
 
 /** From this density the far sea is rows of small arches rather than ripples. */
 const ARCHED_SEA_DENSITY = 0.65;
@@ -19,8 +19,8 @@ const HORIZON_DEPTH = 84;
 
 /** The wave sits lower when its crest would reach an ornament. */
 function getHollowPlacement(context: SceneContext): Focus {
-  const { x, y, scale } = enlargeFocus(context, 1.12);
-  return { x: x - 10, y: y + (isSkyOpen(context) ? 36 : 88) * scale, scale };
+  const { x, y, scale } = fitSubject(context, { ...ROUND_SUBJECT, maxScale: 1.08 });
+  return { x: x - 10, y: y + (isSkyOpen(context) ? 36 : 76) * scale, scale };
 }
 
 function createSkyWithSpray({ density }: SceneContext, hollow: Focus): SceneElement {

@@ -3,16 +3,16 @@ import type { Placement } from '../../../geometry/transform';
 import type { Composition, Focus, SceneContext } from '../../composition';
 import { createDolphin, dolphinCalf } from '../../elements/dolphin';
 import { haloSun, PARTLY_HIDDEN_SUNS } from '../../elements/seaSuns';
-import { roller } from '../../elements/swells';
+import { createWaveRows, roller } from '../../elements/swells';
 import { createWhale } from '../../elements/whale';
+import { hasAnyArea, fitSubject, ROUND_SUBJECT } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';
-import { enlargeFocus, hasAnyArea, isSkyOpen } from './framing';
-import { createSeaSky, createWaveRows } from './seascape';
+import { createSeaSky, isSkyOpen } from './seascape';
 
-/** Keeps the sun, which is on the right, on the page. */
-const MAX_LEAP_X = 570;
+/** Keeps the rays of the sun on the page. */
+const MIN_LEAP_Y = 490;
 /** Below the origin of the animal. */
 const FLUKE_DEPTH = 218;
 const MIN_SEA_HEIGHT = 210;
@@ -20,9 +20,12 @@ const WHALE_PROBABILITY = 0.6;
 
 /** The animal leaps lower when an ornament above would otherwise reach the sun. */
 function getLeapPlacement(context: SceneContext): Focus {
-  const { x, y, scale } = enlargeFocus(context, hasAnyArea(context, 'hands') ? 1.02 : 1.15);
-  const drop = isSkyOpen(context) || hasAnyArea(context, 'chest') ? 0 : 56;
-  return { x: Math.min(x - 10, MAX_LEAP_X), y: y + drop * scale, scale };
+  const { x, y, scale } = fitSubject(context, { ...ROUND_SUBJECT, maxScale: 1.1 });
+  if (hasAnyArea(context, 'chest')) {
+    return { x: x - 10, y, scale };
+  }
+  const drop = isSkyOpen(context) ? 0 : 56;
+  return { x: x - 10, y: Math.max(MIN_LEAP_Y, y + drop * scale), scale };
 }
 
 /** The calf is left out where an ornament would overlap it. */

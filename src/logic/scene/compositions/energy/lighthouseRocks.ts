@@ -6,16 +6,14 @@ import { cottage } from '../../elements/cottages';
 import { createLighthouse, LANTERN_Y, lighthouseBeam } from '../../elements/lighthouse';
 import { seaRocks } from '../../elements/seaRocks';
 import { haloSun, scallopedSun } from '../../elements/seaSuns';
+import { hasAnyArea, fitSubject, ROUND_SUBJECT } from '../../framing';
 import { closeBelow, createCuspedContour } from '../../kit/contours';
 import { createDividers } from '../../kit/patterns';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';
-import { enlargeFocus, hasAnyArea } from './framing';
 import { createFlatSea, createSeaSky } from './seascape';
 
-/** Keeps the cottage on the page. */
-const MAX_TOWER_X = 590;
 const MIN_SURF_HEIGHT = 80;
 
 // Relative to the origin of the lighthouse.
@@ -24,8 +22,8 @@ const SURF_Y = 400;
 
 /** In front of the halo the tower sits lower, so that it does not divide the sun. */
 function getTowerPlacement(context: SceneContext): Focus {
-  const { x, y, scale } = enlargeFocus(context, 1.2);
-  return { x: Math.min(x, MAX_TOWER_X), y: y + (hasAnyArea(context, 'chest') ? 72 * scale : 0), scale };
+  const { x, y, scale } = fitSubject(context, { ...ROUND_SUBJECT, maxScale: 1.14 });
+  return { x, y: y + (hasAnyArea(context, 'chest') ? 72 * scale : 0), scale };
 }
 
 /** The sun and the beams. The sun moves behind the tower where an ornament at the side would hide it. */

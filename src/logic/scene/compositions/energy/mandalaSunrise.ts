@@ -4,15 +4,15 @@ import { interpolateNumber } from '../../../geometry/point';
 import { SUBJECT_RADIUS, type Composition, type Focus, type SceneContext } from '../../composition';
 import { createMandalaDisc, createMandalaRays, MANDALA_RAY_RADIUS } from '../../elements/mandalaSun';
 import { createScallopedSwell, createScrolledSwell } from '../../elements/patternedSwells';
-import { FAN_WAVE_RADIUS, PATTERNED_FAN_WAVES, ringedFanWave } from '../../elements/swells';
+import { createWaveRows, FAN_WAVE_RADIUS, PATTERNED_FAN_WAVES, ringedFanWave } from '../../elements/swells';
 import { PAGE_CENTRE } from '../../engine/page';
+import { hasAnyArea } from '../../framing';
 import { createContour } from '../../kit/contours';
 import { placePath } from '../../kit/paths';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';
-import { hasAnyArea, isSkyOpen } from './framing';
-import { createSeaSky, createWaveRows } from './seascape';
+import { createSeaSky, isSkyOpen } from './seascape';
 
 const OPEN_SKY_RISE = 120;
 const MIN_RAY_TIP_Y = 160;

@@ -1,33 +1,15 @@
-import { range } from 'es-toolkit';
-
 import type { PaletteSlot } from '../../../../data/kindPalettes';
-import { PAGE_SIZE } from '../../../../types/lineArt';
 import type { Subpath } from '../../../geometry/pathData';
+import type { SceneContext } from '../../composition';
 import { distantBird } from '../../elements/birds';
 import { glidingGull } from '../../elements/gull';
+import { hasAnyArea } from '../../framing';
 import { closeBelow } from '../../kit/contours';
-import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
+import type { SceneElement } from '../../sceneElement';
 
-interface WaveRowOptions {
-  /** The origin of one wave in the back row. */
-  x: number;
-  y: number;
-  /** The limit for the origins of the front row. */
-  maxY: number;
-  spacingX: number;
-  spacingY: number;
-  scale: number;
-}
-
-/** Returns staggered rows across the page, from back to front. The rows use `waves` in turn. */
-export function createWaveRows(waves: ScenePart[], options: WaveRowOptions): ScenePart[] {
-  const { x, y, maxY, spacingX, spacingY, scale } = options;
-  return range(y, maxY, spacingY).flatMap((rowY, rowIndex) => {
-    const firstX = ((x + ((rowIndex + 1) * spacingX) / 2) % spacingX) - spacingX / 2;
-    return range(firstX, PAGE_SIZE + spacingX / 2, spacingX).map((waveX) =>
-      placeElement(waves[rowIndex % waves.length], { x: waveX, y: rowY, scale }),
-    );
-  });
+/** Returns true when no ornament lies above the subject. */
+export function isSkyOpen(context: SceneContext): boolean {
+  return !hasAnyArea(context, 'head', 'throat', 'chest', 'whole_body');
 }
 
 /** Returns the shape below a level horizon. */

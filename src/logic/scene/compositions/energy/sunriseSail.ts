@@ -7,16 +7,15 @@ import { ripple } from '../../elements/land';
 import { createSailingBoat } from '../../elements/sailingBoats';
 import { createRadiantSun, haloSun } from '../../elements/seaSuns';
 import { createPeakedWaves, PEAKED_WAVE_HEIGHT, PEAKED_WAVE_WIDTH } from '../../elements/swells';
+import { hasAnyArea, fitSubject, ROUND_SUBJECT } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';
-import { enlargeFocus, hasAnyArea, isSkyOpen } from './framing';
-import { createFlatSea, createSeaSky } from './seascape';
+import { createFlatSea, createSeaSky, isSkyOpen } from './seascape';
 
 const MIN_BOAT_X = 440;
 /** Keeps the right of the page free for the sun. */
 const MAX_BOAT_X = 545;
-const MAX_BOAT_SCALE = 1.06;
 const OVERLAPPING_ROW_DENSITY = 0.5;
 
 // Below the origin of the boat.
@@ -25,14 +24,14 @@ const CREST_DEPTH = 222;
 
 /** The boat sits lower when its mast would reach an ornament, and lowest in front of the halo, to show the sun. */
 function getBoatPlacement(context: SceneContext): Focus {
-  const { x, y, scale } = enlargeFocus(context, hasAnyArea(context, 'hands', 'not_sure') ? 1 : 1.08);
+  const { x, y, scale } = fitSubject(context, { ...ROUND_SUBJECT, maxScale: 1.03 });
   if (hasAnyArea(context, 'chest')) {
     return { x, y: y + 100, scale: 0.88 };
   }
   return {
     x: clamp(x - 40, MIN_BOAT_X, MAX_BOAT_X),
     y: y + (isSkyOpen(context) ? 24 : 80),
-    scale: Math.min(scale, MAX_BOAT_SCALE),
+    scale,
   };
 }
 

@@ -14,7 +14,7 @@ import { getOpenSky, type Disc } from './openSky';
 import { REST_MOTIFS } from './restMotifs';
 import { createStreet } from './villageStreet';
 
-const VILLAGE_HEIGHT = 290;
+const VILLAGE_HEIGHT = 278;
 const HALO_CLEARANCE = 18;
 // In page units, from the side of the frame to the first house.
 const STREET_MARGIN = 44;
@@ -65,7 +65,7 @@ export const crescentVillage: Composition = {
   id: 'rest-crescent-village',
   motifs: REST_MOTIFS,
   createLayout: (context) => {
-    const sky = getOpenSky(context, { maxRadius: 310, maxBottom: context.frame.bottom - VILLAGE_HEIGHT });
+    const sky = getOpenSky(context, { maxRadius: 310, groundDepth: VILLAGE_HEIGHT });
     const moon = { ...sky, radius: sky.radius - (context.bodyAreas.includes('chest') ? HALO_CLEARANCE : 0) };
     return {
       background: createNightSky(context, createCrescentGlow(context, moon)),

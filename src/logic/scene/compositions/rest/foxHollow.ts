@@ -7,13 +7,14 @@ import { createPolypody } from '../../elements/polypody';
 import { createSleepingFox } from '../../elements/sleepingFox';
 import { bonnetToadstool, flyAgaric } from '../../elements/toadstools';
 import { trailingCloud } from '../../elements/trailingCloud';
+import { getOpenBounds } from '../../framing';
 import { closeBelow } from '../../kit/contours';
 import { mirrorAcrossPage } from '../../ornaments/ornament';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { createHillRange } from './hills';
 import { createCrescentGlow, createFullMoonGlow, createNightSky } from './nightSky';
-import { expandToHalo, getForegroundScale, getOpenBottom, getOpenSky } from './openSky';
+import { expandToHalo, getForegroundScale, getOpenSky } from './openSky';
 import { REST_MOTIFS } from './restMotifs';
 
 const FOX_BACK_HEIGHT = 204;
@@ -90,7 +91,11 @@ export const foxHollow: Composition = {
   createLayout: (context) => {
     const { random, density, bodyAreas, frame } = context;
     const scale = getForegroundScale(context);
-    const fox = { x: 515, y: Math.min(frame.bottom - 70, getOpenBottom(context) + 40) - FOX_TAIL_DEPTH * scale, scale };
+    const fox = {
+      x: 515,
+      y: Math.min(frame.bottom - 70, getOpenBounds(context).bottom + 40) - FOX_TAIL_DEPTH * scale,
+      scale,
+    };
     const { moon, glow } = createMoon(context, fox);
     const cloud = placeElement({ ...trailingCloud, isOptional: true }, { y: fox.y - 410 });
     const summits = [

@@ -1,4 +1,7 @@
-import { SUBJECT_RADIUS, type Composition, type SceneContext } from '../../composition';
+import { clamp } from 'es-toolkit';
+
+import type { Composition, SceneContext } from '../../composition';
+import { scrollCloud } from '../../elements/clouds';
 import { lotus } from '../../elements/flowers';
 import { createFullMoon, FULL_MOON_RADIUS } from '../../elements/fullMoon';
 import { glidingSwan } from '../../elements/glidingSwan';
@@ -9,6 +12,7 @@ import { createMoonReflection } from '../../elements/moonReflection';
 import { mooredRowingBoat } from '../../elements/mooredRowingBoat';
 import { bulrush } from '../../elements/plants';
 import { fir, poplar } from '../../elements/trees';
+import { getOpenBounds, hasAnyArea, omitForAreas } from '../../framing';
 import { measurePath } from '../../kit/alongPath';
 import { getContourPoint } from '../../kit/contours';
 import { placePath } from '../../kit/paths';
@@ -17,7 +21,7 @@ import { placeElement, type PathSource, type SceneElement, type ScenePart } from
 
 import { createCopse, createHillRange } from './hills';
 import { createFullMoonGlow, createNightSky } from './nightSky';
-import { getOpenBottom, getOpenSky, type Disc } from './openSky';
+import type { Disc } from './openSky';
 import { REST_MOTIFS } from './restMotifs';
 
 interface FarShore {
@@ -26,14 +30,24 @@ interface FarShore {
   ridges: PathSource[];
 }
 
-const MOON_HEADROOM = 22;
-const MAX_SHORE_Y = 590;
+/** Keeps the reflection clear of the swan. */
+const MOON_X = 620;
+const MOON_HEADROOM = 32;
+const MOON_SHORE_GAP = 64;
+const MIN_MOON_RADIUS = 156;
+const MAX_SHORE_Y = 600;
 /** The height of a reflection, as a fraction of what it mirrors. */
 const FORESHORTENING = 0.66;
 
-const HILL_RIPPLES = 'M-250 24h150m40 0h120m50 0h140M-170 46h130m60 0h150M-70 68h140';
+/** The width of the moon's reflection, as a fraction of the moon's. */
+const REFLECTION_WIDTH = 0.8;
+
+const HILL_RIPPLES = 'M-170 24h110m40 0h80m40 0h70M-110 46h90m40 0h90M-50 68h100';
 
 const wake: ScenePart = { detailPathData: 'M-200 22C-150 58 140 58 210 20M-120 68Q10 82 130 66' };
+
+/** In the coordinates of the moon. */
+const passingCloud = placeElement(scrollCloud, { x: -176, y: -26, scale: 0.9, isMirrored: true });
 
 const floatingLotus: ScenePart = {
   detailPathData: 'M-96 -6C-110 30 110 30 96 -6',
@@ -69,8 +83,11 @@ function createGrove({ random }: SceneContext, ridge: PathSource, x: number): Sc
   ];
 }
 
-function createLake({ y: shoreY, moon, ridges }: FarShore): SceneElement {
-  const moonReflection = createMoonReflection({ radiusX: moon.radius, radiusY: moon.radius * FORESHORTENING });
+function createLake(context: SceneContext, { y: shoreY, moon, ridges }: FarShore): SceneElement {
+  const moonReflection = createMoonReflection({
+    radius: moon.radius * REFLECTION_WIDTH,
+    length: getOpenBounds(context).bottom - shoreY - 30,
+  });
   const hillReflections = ridges.map((ridge): SceneElement => ({
     accessibilityLabel: 'Reflection of a hill',
     paletteSlot: 'pine',
@@ -81,54 +98,54 @@ function createLake({ y: shoreY, moon, ridges }: FarShore): SceneElement {
     accessibilityLabel: 'Lake',
     paletteSlot: 'sky',
     pathData: createRectangle({ left: -40, top: shoreY, right: 1040, bottom: 1040 }),
-    parts: [
-      placeElement(
-        { ...moonReflection, isSubject: true },
-        { x: moon.x, y: shoreY + (shoreY - moon.y) * FORESHORTENING },
-      ),
-      ...hillReflections,
-    ],
+    parts: [...hillReflections, placeElement(moonReflection, { x: moon.x, y: shoreY })],
     scatters: [{ elements: [ripple], count: 7, minScale: 0.7 }],
   };
 }
 
-/** The sprigs of the hands would cross the mooring post of the boat, and the stomach bed its oar. */
+/** The side pair would cross the mooring post and the bed the oar. Under a halo the swan would hide the reflection. */
 function createSwanOrBoat(context: SceneContext): ScenePart {
-  const { random, bodyAreas, frame } = context;
-  const isSwan = bodyAreas.includes('hands') || bodyAreas.includes('stomach') || random.getBoolean();
-  const y = Math.min(frame.bottom - 80, getOpenBottom(context) + 10);
+  const { random, frame } = context;
+  const isSwan = hasAnyArea(context, 'hands', 'stomach') || (!hasAnyArea(context, 'chest') && random.getBoolean());
+  const y = Math.min(frame.bottom - 80, getOpenBounds(context).bottom + 10);
   return placeElement(
     { parts: [wake, isSwan ? glidingSwan : mooredRowingBoat], isSubject: isSwan },
     { x: frame.left + 260, y, scale: 0.95 },
   );
 }
 
+/** The moon rises from the lake at the centre of a halo, and otherwise hangs clear of the shore. */
+function getMoonDisc(context: SceneContext): Disc {
+  if (hasAnyArea(context, 'chest')) {
+    return { x: context.focus.x, y: context.focus.y, radius: FULL_MOON_RADIUS };
+  }
+  const top = getOpenBounds(context).top + MOON_HEADROOM;
+  const radius = clamp((MAX_SHORE_Y - MOON_SHORE_GAP - top) / 2, MIN_MOON_RADIUS, FULL_MOON_RADIUS);
+  return { x: MOON_X, y: top + radius, radius };
+}
+
 export const mirrorLake: Composition = {
   id: 'rest-mirror-lake',
   motifs: REST_MOTIFS,
   createLayout: (context) => {
-    const { random } = context;
-    const sky = getOpenSky(context, { maxRadius: 380 });
-    const radius = Math.min(FULL_MOON_RADIUS, sky.radius * 0.74);
-    // The moon moves away from the swan as far as the ornaments allow.
-    const moon = {
-      x: sky.x + Math.max(0, sky.radius - SUBJECT_RADIUS),
-      y: sky.y - sky.radius + radius + MOON_HEADROOM,
-      radius,
-    };
-    const shoreY = Math.min(MAX_SHORE_Y, moon.y + radius + 10);
-    const summits = [
-      { x: moon.x - 400, y: shoreY - 140 },
-      { x: moon.x + 380, y: shoreY - 136 },
+    const moon = getMoonDisc(context);
+    const shoreY = Math.min(MAX_SHORE_Y, moon.y + moon.radius + MOON_SHORE_GAP);
+    const moonParts = [
+      { ...createFullMoon(context.random), isSubject: true },
+      ...omitForAreas(context, ['chest'], [passingCloud]),
     ];
-    const { hills, ridges } = createHillRange(context, { summits, width: 1100, height: 150 });
+    const summits = [
+      { x: moon.x - 470, y: shoreY - 140 },
+      { x: moon.x + 410, y: shoreY - 136 },
+    ];
+    const { hills, ridges } = createHillRange(context, { summits, width: 640, height: 150 });
     return {
       background: createNightSky(context, createFullMoonGlow(context, moon)),
       scenery: [
-        placeElement({ ...createFullMoon(random), isSubject: true }, { ...moon, scale: radius / FULL_MOON_RADIUS }),
-        ...ridges.flatMap((ridge, index) => createGrove(context, ridge, Math.min(910, summits[index].x))),
+        placeElement({ parts: moonParts }, { ...moon, scale: moon.radius / FULL_MOON_RADIUS }),
+        ...ridges.flatMap((ridge, index) => createGrove(context, ridge, clamp(summits[index].x, 90, 910))),
         ...hills,
-        createLake({ y: shoreY, moon, ridges }),
+        createLake(context, { y: shoreY, moon, ridges }),
         ...createWaterPlants(context),
       ],
       foreground: [createSwanOrBoat(context)],

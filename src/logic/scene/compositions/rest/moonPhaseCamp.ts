@@ -11,6 +11,7 @@ import { createRidgeTent, TENT_DOOR_X } from '../../elements/ridgeTent';
 import { speck, twinkle } from '../../elements/stars';
 import { featheredPoplar, tieredFir } from '../../elements/tallTrees';
 import { PAGE_CENTRE } from '../../engine/page';
+import { getOpenBounds } from '../../framing';
 import { closeBelow, createContour } from '../../kit/contours';
 import { createDividers, getRadialPlacements } from '../../kit/patterns';
 import { createCircle, UP_ANGLE } from '../../kit/shapes';
@@ -18,7 +19,7 @@ import { placeElement, type SceneElement, type ScenePart } from '../../sceneElem
 
 import { createHillRange } from './hills';
 import { createNightSky } from './nightSky';
-import { expandToHalo, getForegroundScale, getOpenBottom, getOpenSky, type Disc } from './openSky';
+import { expandToHalo, getForegroundScale, getOpenSky, type Disc } from './openSky';
 import { REST_MOTIFS } from './restMotifs';
 
 /** The radius of the arc whose band and moons are at scale 1. */
@@ -98,7 +99,10 @@ export const moonPhaseCamp: Composition = {
     const limitingAreas = bodyAreas.length === 1 ? without(bodyAreas, 'hands') : bodyAreas;
     const sky = getOpenSky({ ...context, bodyAreas: limitingAreas }, { maxRadius: 430 });
     const isWeatherInsideArc = sky.radius > ARC_RADIUS && !bodyAreas.includes('head');
-    const ground = { x: (sky.x + PAGE_CENTRE) / 2, y: Math.min(frame.bottom - 130, getOpenBottom(context) - 40) };
+    const ground = {
+      x: (sky.x + PAGE_CENTRE) / 2,
+      y: Math.min(frame.bottom - 130, getOpenBounds(context).bottom - 40),
+    };
     const scale = getForegroundScale(context);
     const { shelter, doorX } = random.getBoolean()
       ? { shelter: createRidgeTent(random), doorX: TENT_DOOR_X }

@@ -7,11 +7,12 @@ import { FULL_MOON_RADIUS, plainFullMoon } from '../../elements/fullMoon';
 import { bayLeaf, oakLeaf, roundLeaf, willowLeaf } from '../../elements/leaves';
 import { createPerchedOwl } from '../../elements/owls';
 import { createSprig } from '../../elements/plants';
+import { getOpenBounds } from '../../framing';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { createCopse, createHillRange } from './hills';
 import { createFullMoonGlow, createNightSky } from './nightSky';
-import { expandToHalo, getOpenBottom, getOpenSky } from './openSky';
+import { expandToHalo, getOpenSky } from './openSky';
 import { REST_MOTIFS } from './restMotifs';
 
 /** The radius of the moon that the owl fits at scale 1. */
@@ -87,9 +88,9 @@ export const moonlitOwl: Composition = {
   motifs: REST_MOTIFS,
   createLayout: (context) => {
     const { random } = context;
-    const moon = expandToHalo(context, getOpenSky(context, { maxRadius: 316, maxBottom: 730 }));
+    const moon = expandToHalo(context, getOpenSky(context, { maxRadius: 316, groundDepth: 240 }));
     const owlScale = Math.max(MIN_OWL_SCALE, moon.radius / OWL_MOON_RADIUS);
-    const owlY = Math.min(moon.y - moon.radius + OWL_DROP * owlScale, getOpenBottom(context) - BOUGH_DEPTH);
+    const owlY = Math.min(moon.y - moon.radius + OWL_DROP * owlScale, getOpenBounds(context).bottom - BOUGH_DEPTH);
     const owl = { x: moon.x, y: owlY, scale: owlScale };
     const leaf = random.pickItem([oakLeaf, bayLeaf, willowLeaf, roundLeaf]);
     return {

@@ -7,16 +7,18 @@ import { scrollCloud } from '../../elements/clouds';
 import { distantPoplars } from '../../elements/distantPoplars';
 import { createOrnateBalloon, smallBalloon } from '../../elements/hotAirBalloons';
 import { createPatchworkHill } from '../../elements/patchworkFields';
+import { fitSubject, type SubjectFit } from '../../framing';
 import { createContour, getContourPoint } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
-import { createOpenSky, fitSubject } from './openSky';
+import { createOpenSky } from './openSky';
 import { SPACE_MOTIFS } from './spaceMotifs';
 
-const BALLOON_SIZE = {
+const BALLOON_FIT: SubjectFit = {
   bounds: { left: -230, top: -284, right: 230, bottom: 402 },
   maxScale: 1.2,
-  haloPlacement: { x: 0, y: -8, scale: 0.8 },
+  groundDepth: 140,
+  haloPlacement: { x: 0, y: -8, scale: 0.87 },
 };
 
 const HILLS = [
@@ -68,7 +70,7 @@ export const balloonOverFields: Composition = {
   motifs: SPACE_MOTIFS,
   createLayout: (context) => {
     const { random, density } = context;
-    const placement = fitSubject(context, BALLOON_SIZE);
+    const placement = fitSubject(context, BALLOON_FIT);
     const clouds = { random, billowWidth: 92 };
     return {
       background: createOpenSky(

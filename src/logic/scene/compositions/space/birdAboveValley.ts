@@ -2,23 +2,26 @@ import { getCountForDensity, type Composition } from '../../composition';
 import { createBlossomBough, fallingPetal } from '../../elements/blossomBough';
 import { createLongTailedBird } from '../../elements/longTailedBird';
 import { createRiverValley } from '../../elements/riverValley';
+import { fitSubject, type SubjectFit } from '../../framing';
 import { placeElement } from '../../sceneElement';
 
-import { createOpenSky, fitSubject } from './openSky';
+import { createOpenSky } from './openSky';
 import { SPACE_MOTIFS } from './spaceMotifs';
 
-const BIRD_SIZE = {
+const BIRD_FIT: SubjectFit = {
   bounds: { left: -320, top: -300, right: 320, bottom: 380 },
   maxScale: 1.2,
-  haloPlacement: { x: -16, y: 16, scale: 0.86 },
+  groundDepth: 140,
+  haloPlacement: { x: 10, y: -16, scale: 0.68 },
 };
 
 export const birdAboveValley: Composition = {
   id: 'space-bird-above-valley',
   motifs: SPACE_MOTIFS,
+  haloScale: 1.28,
   createLayout: (context) => {
     const { random, density } = context;
-    const placement = fitSubject(context, BIRD_SIZE);
+    const placement = fitSubject(context, BIRD_FIT);
     return {
       background: createOpenSky({
         elements: [fallingPetal],

@@ -6,17 +6,19 @@ import { createFlyingCrane } from '../../elements/flyingCrane';
 import { mountain } from '../../elements/land';
 import { pineBough } from '../../elements/pineBough';
 import { snowyPeak } from '../../elements/snowyPeak';
+import { fitSubject, type SubjectFit } from '../../framing';
 import { createDots, getRadialPlacements } from '../../kit/patterns';
 import { createArc, createCircle } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
-import { createOpenSky, fitSubject } from './openSky';
+import { createOpenSky } from './openSky';
 import { SPACE_MOTIFS } from './spaceMotifs';
 
-const CRANE_SIZE = {
+const CRANE_FIT: SubjectFit = {
   bounds: { left: -310, top: -315, right: 400, bottom: 335 },
   maxScale: 1.22,
-  haloPlacement: { x: -62, y: 0, scale: 0.86 },
+  groundDepth: 140,
+  haloPlacement: { x: -6, y: 10, scale: 0.68 },
 };
 /** A higher summit would show the foot of the mountain above the clouds. */
 const MIN_SUMMIT_Y = 700;
@@ -75,9 +77,10 @@ function createSunBehindCloud({ random }: SceneContext): ScenePart {
 export const craneAboveClouds: Composition = {
   id: 'space-crane-above-clouds',
   motifs: SPACE_MOTIFS,
+  haloScale: 1.28,
   createLayout: (context) => {
     const { random, density, bodyAreas } = context;
-    const placement = fitSubject(context, CRANE_SIZE);
+    const placement = fitSubject(context, CRANE_FIT);
     return {
       background: createOpenSky({
         elements: [scrollCloud],

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '../../../../types/lineArt';
 import { getDistance } from '../../../geometry/point';
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
 import { createOpenBirdcage } from '../../elements/birdcage';
@@ -7,16 +8,20 @@ import { createFlyingDove } from '../../elements/flyingDove';
 import { bayLeaf, heartLeaf, willowLeaf } from '../../elements/leaves';
 import { createSprig } from '../../elements/plants';
 import { createTiledParapet } from '../../elements/tiledParapet';
+import { fitSubject, omitForAreas, type SubjectFit } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
-import { createOpenSky, fitSubject } from './openSky';
+import { createOpenSky } from './openSky';
 import { SPACE_MOTIFS } from './spaceMotifs';
 
 /** Includes the room that the cage needs, below and to the left. */
-const DOVE_SIZE = {
+const DOVE_FIT: SubjectFit = {
   bounds: { left: -450, top: -240, right: 190, bottom: 350 },
   maxScale: 1.3,
-  haloPlacement: { x: 16, y: 0, scale: 0.94 },
+  groundDepth: 140,
+  haloPlacement: { x: 16, y: 0, scale: 1 },
+  // The corner furthest from the cage.
+  target: { x: PAGE_SIZE, y: 0 },
 };
 
 const PARAPET_HEIGHT = 140;
@@ -56,20 +61,13 @@ function createFarClouds({ random, frame }: SceneContext): ScenePart {
   return placeElement({ parts }, { y: -frame.top });
 }
 
-/** Outside a halo, the dove is as far from the cage as the ornaments allow. */
-function getDovePlacement(context: SceneContext): Focus {
-  const { frame, bodyAreas } = context;
-  const focus = bodyAreas.includes('chest') ? context.focus : { x: frame.right, y: frame.top, scale: 1 };
-  return fitSubject({ ...context, focus }, DOVE_SIZE);
-}
-
 export const openBirdcage: Composition = {
   id: 'space-open-birdcage',
   motifs: SPACE_MOTIFS,
   createLayout: (context) => {
-    const { random, density, frame, focus, bodyAreas } = context;
+    const { random, density, frame, focus } = context;
     const cagePlacement = getCagePlacement(context);
-    const dovePlacement = getDovePlacement(context);
+    const dovePlacement = fitSubject(context, DOVE_FIT);
     const hasCage = getDistance(cagePlacement, dovePlacement) >= MIN_DOVE_DISTANCE;
     const dove = placeElement({ ...createFlyingDove(random), isSubject: true }, { rotation: random.getNumber(0, 10) });
     return {
@@ -80,7 +78,10 @@ export const openBirdcage: Composition = {
         maxScale: 0.85,
         maxRotation: 20,
       }),
-      backdrop: [createFarClouds(context), ...(bodyAreas.includes('chest') ? [] : [createHangingVine(context)])],
+      backdrop: [
+        createFarClouds(context),
+        ...omitForAreas(context, ['chest', 'not_sure'], [createHangingVine(context)]),
+      ],
       scenery: [
         placeElement(createTiledParapet(random), { y: frame.bottom - PARAPET_HEIGHT }),
         ...(hasCage ? [placeElement(createOpenBirdcage(random), cagePlacement)] : []),

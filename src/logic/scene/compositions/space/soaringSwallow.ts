@@ -5,17 +5,19 @@ import { createCloudBank } from '../../elements/cloudBank';
 import { createFolkSwallow } from '../../elements/folkSwallow';
 import { mountain } from '../../elements/land';
 import { createScallopedSea } from '../../elements/scallopedSea';
+import { fitSubject, omitForAreas, type SubjectFit } from '../../framing';
 import { createDividers, createPetalDividers } from '../../kit/patterns';
 import { createCircle, createRosette } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
-import { createOpenSky, fitSubject } from './openSky';
+import { createOpenSky } from './openSky';
 import { SPACE_MOTIFS } from './spaceMotifs';
 
-const SWALLOW_SIZE = {
+const SWALLOW_FIT: SubjectFit = {
   bounds: { left: -335, top: -280, right: 335, bottom: 405 },
   maxScale: 1.2,
-  haloPlacement: { x: 0, y: 0, scale: 0.92 },
+  groundDepth: 140,
+  haloPlacement: { x: -10, y: 12, scale: 0.67 },
 };
 const BANKING_ANGLE = 38;
 const SEA_HEIGHT = 150;
@@ -53,10 +55,11 @@ function createOverheadClouds({ random }: SceneContext): ScenePart {
 export const soaringSwallow: Composition = {
   id: 'space-soaring-swallow',
   motifs: SPACE_MOTIFS,
+  haloScale: 1.32,
   createLayout: (context) => {
     const { random, density, frame } = context;
     const horizonY = (frame.bottom + PAGE_SIZE) / 2 - SEA_HEIGHT;
-    const placement = fitSubject(context, SWALLOW_SIZE);
+    const placement = fitSubject(context, SWALLOW_FIT);
     return {
       background: createOpenSky({
         elements: [placeElement(swallow, { rotation: -40 })],
@@ -65,10 +68,14 @@ export const soaringSwallow: Composition = {
         maxScale: 0.85,
         maxRotation: 14,
       }),
-      backdrop: [
-        createOverheadClouds(context),
-        placeElement({ ...random.pickItem(LANDMARKS), isOptional: true }, { y: horizonY }),
-      ],
+      backdrop: omitForAreas(
+        context,
+        ['chest'],
+        [
+          createOverheadClouds(context),
+          placeElement({ ...random.pickItem(LANDMARKS), isOptional: true }, { y: horizonY }),
+        ],
+      ),
       scenery: [placeElement(createScallopedSea(random, density), { y: horizonY })],
       foreground: [
         placeElement({ ...createFolkSwallow(random), isSubject: true }, { ...placement, rotation: BANKING_ANGLE }),
