@@ -2,9 +2,9 @@ import type { BodyArea, CheckIn } from '../../types/checkIn';
 
 import type { Composition } from './composition';
 import { drawComposition } from './drawComposition';
-import { daisy } from './elements/flowers';
-import { bayLeaf } from './elements/leaves';
-import { star } from './elements/stars';
+import { daisy } from './elements/plants/flowers';
+import { bayLeaf } from './elements/plants/leaves';
+import { star } from './elements/sky/stars';
 import { getGridPoints } from './kit/patterns';
 import { createCircle } from './kit/shapes';
 import type { ScenePart } from './sceneElement';

@@ -9,6 +9,7 @@ import { SUBJECT_RADIUS, type Focus, type SceneContext } from './composition';
 import { PAGE_BOUNDS } from './engine/page';
 import { hasAnyArea, isPageCrowded } from './framing';
 import { BORDER_OPENING } from './ornaments/border';
+import { CANOPY_DEPTHS } from './ornaments/canopy';
 import { SLIM_HALO_REACH } from './ornaments/halo';
 
 /** Where the first body area puts the subject. */
@@ -23,7 +24,6 @@ const AREA_FOCUSES: Record<BodyArea, Focus> = {
 };
 
 const MIN_FOCUS_SCALE = 0.9;
-const CANOPY_DEPTH = 165;
 const BED_HEIGHT = 200;
 /** The weight of the first, second and third kind in a blend. */
 const KIND_WEIGHTS = [3, 1.5, 1];
@@ -48,7 +48,7 @@ function getFocus({ bodyAreas, frame }: Pick<SceneContext, 'bodyAreas' | 'frame'
   const smallestScale = Math.min(...bodyAreas.map((area) => AREA_FOCUSES[area].scale));
   const scale = isPageCrowded({ bodyAreas }) ? MIN_FOCUS_SCALE : smallestScale + random.getNumber(-0.04, 0.04);
   const radius = SUBJECT_RADIUS * scale;
-  const minY = frame.top + (bodyAreas.includes('head') ? CANOPY_DEPTH : 0) + radius;
+  const minY = frame.top + (bodyAreas.includes('head') ? CANOPY_DEPTHS.full : 0) + radius;
   const maxY = frame.bottom - (bodyAreas.includes('stomach') ? BED_HEIGHT : 0) - radius;
   const haloRoom = bodyAreas.includes('chest') ? Math.min(SLIM_HALO_REACH, (maxY - minY) / 2) : 0;
   // Ornaments at the sides leave the subject little room to move sideways.

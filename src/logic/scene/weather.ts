@@ -1,10 +1,8 @@
 import type { FeelingKind } from '../../types/checkIn';
 
-import { fallingPetal } from './elements/blossomBough';
-import { billowCloud, longCloud, mistBand } from './elements/clouds';
-import { smallBlossom } from './elements/flowers';
-import { sparkle, speck, twinkle } from './elements/stars';
-import { createBrokenRings } from './elements/stillWater';
+import { smallBlossom } from './elements/plants/flowers';
+import { billowCloud, longCloud, mistBand } from './elements/sky/clouds';
+import { sparkle, speck, twinkle } from './elements/sky/stars';
 import {
   dandelionSeed,
   glimmer,
@@ -16,7 +14,9 @@ import {
   snowSpeck,
   windCloud,
   windCurl,
-} from './elements/weather';
+} from './elements/sky/weather';
+import { fallingPetal } from './elements/trees/blossomBough';
+import { createBrokenRings } from './elements/water/stillWater';
 import { createCircle, createSpiral } from './kit/shapes';
 import type { Scatter, SceneElement } from './sceneElement';
 

@@ -77,7 +77,7 @@ function interpolateProfile(values: number[], fraction: number): number {
 }
 
 /** Returns a curve to the right of the smooth path `source`. Up to 5 `offsets` are spread evenly along it. */
-export function offsetPath(source: PathSource, ...offsets: number[]): Subpath {
+function offsetPath(source: PathSource, ...offsets: number[]): Subpath {
   const { length, isClosed, getPoint } = measurePath(source);
   const points = spreadEvenly(Math.max(7, Math.ceil(length / OFFSET_SPACING)), 0, 1).map((fraction) =>
     getPoint(fraction, interpolateProfile(offsets, fraction)),

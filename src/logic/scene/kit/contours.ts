@@ -95,6 +95,11 @@ export function closeBelow(contour: PathSource): Subpath {
   );
 }
 
+/** Returns the shape below a level horizon at `y`. */
+export function createShapeBelow(y: number): Subpath {
+  return closeBelow(`M${-BLEED} ${y}H${PAGE_SIZE + BLEED}`);
+}
+
 /** Returns the point of `contour`, drawn from left to right, at `x`. Use it to stand things on a hill. */
 export function getContourPoint(contour: PathSource, x: number): Point {
   const points = flattenSubpath(getSubpaths(contour)[0], 1);

@@ -65,7 +65,7 @@ export function createPetalDividers({ radius, ...repeat }: Centred & { count: nu
 }
 
 /** Returns parallel lines that cover `bounds`. They are level at `angle` 0, and `sag` lowers their middles. */
-export function createStripes(
+function createStripes(
   bounds: Bounds,
   { spacing, angle = 0, sag = 0 }: { spacing: number; angle?: number; sag?: number },
 ): Subpath[] {

@@ -1,7 +1,8 @@
 import { getCountForDensity } from '../composition';
-import { broadLeaf } from '../elements/leaves';
+import { broadLeaf } from '../elements/plants/leaves';
 import { PAGE_CENTRE } from '../engine/page';
 import { isPageCrowded } from '../framing';
+import { addMirroredCopy } from '../kit/mirroring';
 import { createDots, getRadialPlacements } from '../kit/patterns';
 import { createCircle, createRosette } from '../kit/shapes';
 import { placeElement, type ScenePart } from '../sceneElement';
@@ -9,10 +10,6 @@ import { placeElement, type ScenePart } from '../sceneElement';
 import type { OrnamentContext } from './ornament';
 
 // Each bed is drawn around an origin at the bottom centre of the frame.
-
-function addMirroredCopy(part: ScenePart): ScenePart[] {
-  return [part, placeElement(part, { isMirrored: true })];
-}
 
 /** Three blooms among spreading foliage. */
 function createPosy({ random, motifs }: OrnamentContext): ScenePart[] {

@@ -11,7 +11,7 @@ import { placeElement, type PathSource, type SceneElement, type ScenePart } from
 
 import type { OrnamentContext } from './ornament';
 
-export const BORDER_WIDTH = 58;
+const BORDER_WIDTH = 58;
 export const BORDER_OPENING = expandBounds(PAGE_BOUNDS, -BORDER_WIDTH);
 
 /** The middle of each side of the band, turned so that x runs along the side. */

@@ -1,18 +1,19 @@
 import { getCountForDensity } from '../composition';
-import { createSprig } from '../elements/plants';
+import { createSprig } from '../elements/plants/foliage';
 import { PAGE_CENTRE } from '../engine/page';
 import { isPageCrowded } from '../framing';
 import { createScallops, getPointsAlong, spreadEvenly } from '../kit/alongPath';
+import { mirrorAcrossPage } from '../kit/mirroring';
 import { joinIntoShape, repeatPath } from '../kit/paths';
 import { createDots, createRays, getRadialPlacements } from '../kit/patterns';
 import { createArc, createCircle } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
 import { hasWideHalo } from './halo';
-import { mirrorAcrossPage, type OrnamentContext } from './ornament';
+import type { OrnamentContext } from './ornament';
 
 /** How far the canopy hangs below the frame, in page units. */
-const CANOPY_DEPTHS = { full: 165, compact: 80 };
+export const CANOPY_DEPTHS = { full: 165, compact: 80 };
 const LACE_SCALLOP_COUNT = 7;
 
 /** Two leafy boughs from the top corners that meet at a bloom. */

@@ -1,7 +1,6 @@
 import type { Point } from '../../../types/geometry';
-import { PAGE_SIZE } from '../../../types/lineArt';
 import type { MotifSet, SceneContext } from '../composition';
-import { placeElement, type ScenePart } from '../sceneElement';
+import type { ScenePart } from '../sceneElement';
 
 export interface OrnamentContext extends SceneContext {
   motifs: MotifSet;
@@ -10,8 +9,3 @@ export interface OrnamentContext extends SceneContext {
 }
 
 export type OrnamentFactory = (context: OrnamentContext) => ScenePart[];
-
-/** Returns `part` reflected about the vertical centre line of the page. */
-export function mirrorAcrossPage(part: ScenePart): ScenePart {
-  return placeElement(part, { x: PAGE_SIZE, isMirrored: true });
-}

@@ -25,8 +25,9 @@ const MIN_PENDANT_COUNT_PER_SIDE = 2;
 const BEAD_SHAPES = [createCircle({ radius: 16 }), 'M0 -26L19 0L0 26L-19 0Z'];
 
 /** Returns the lowest level at which a charm at `x` is clear of the subject and its halo. */
-function getLowestCharmY(x: number, { focus, bodyAreas }: OrnamentContext): number {
-  const reach = SUBJECT_RADIUS * focus.scale + CHARM_CLEARANCE + (bodyAreas.includes('chest') ? SLIM_HALO_REACH : 0);
+function getLowestCharmY(x: number, context: OrnamentContext): number {
+  const { focus } = context;
+  const reach = SUBJECT_RADIUS * focus.scale + CHARM_CLEARANCE + (hasAnyArea(context, 'chest') ? SLIM_HALO_REACH : 0);
   const offset = Math.abs(x - focus.x);
   return offset < reach ? focus.y - Math.sqrt(reach ** 2 - offset ** 2) : Infinity;
 }

@@ -3,13 +3,14 @@ import { sumBy } from 'es-toolkit';
 import type { Point } from '../../../types/geometry';
 import { PAGE_SIZE } from '../../../types/lineArt';
 import { getCountForDensity } from '../composition';
-import { createSprig } from '../elements/plants';
+import { createSprig } from '../elements/plants/foliage';
 import { hasAnyArea, isPageCrowded } from '../framing';
+import { mirrorAcrossPage } from '../kit/mirroring';
 import { createRosette } from '../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../sceneElement';
 
 import { findLeastObstructed } from './obstacles';
-import { mirrorAcrossPage, type OrnamentContext } from './ornament';
+import type { OrnamentContext } from './ornament';
 
 /** The leaves of a sprig lie within `SPRIG_REACH` of these points. */
 const SPRIG_CENTRES = [

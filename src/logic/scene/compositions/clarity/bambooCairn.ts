@@ -1,9 +1,9 @@
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import type { Composition, Focus, SceneContext } from '../../composition';
-import { createBamboo } from '../../elements/bamboo';
-import { CAIRN_HEIGHT, createCairn } from '../../elements/cairn';
-import { mountain } from '../../elements/land';
-import { createRippleRings } from '../../elements/stillWater';
+import { CAIRN_HEIGHT, createCairn } from '../../elements/land/cairn';
+import { mountain } from '../../elements/land/landforms';
+import { createBamboo } from '../../elements/plants/bamboo';
+import { createRippleRings } from '../../elements/water/stillWater';
 import { PAGE_CENTRE } from '../../engine/page';
 import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { closeBelow, createContour } from '../../kit/contours';

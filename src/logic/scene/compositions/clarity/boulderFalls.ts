@@ -1,11 +1,11 @@
 import type { Composition, SceneContext } from '../../composition';
-import { craggyCliff } from '../../elements/cliffs';
-import { gardenPine } from '../../elements/gardenPine';
-import { mountain } from '../../elements/land';
-import { createFern } from '../../elements/plants';
-import { createRippleRings } from '../../elements/stillWater';
-import { fir } from '../../elements/trees';
-import { createWaterfall, foamBillow } from '../../elements/waterfall';
+import { craggyCliff } from '../../elements/land/cliffs';
+import { mountain } from '../../elements/land/landforms';
+import { createFern } from '../../elements/plants/foliage';
+import { gardenPine } from '../../elements/trees/gardenPine';
+import { fir } from '../../elements/trees/smallTrees';
+import { createRippleRings } from '../../elements/water/stillWater';
+import { createWaterfall, foamBillow } from '../../elements/water/waterfall';
 import { PAGE_CENTRE } from '../../engine/page';
 import { fitSubject, omitForAreas, type SubjectFit } from '../../framing';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';

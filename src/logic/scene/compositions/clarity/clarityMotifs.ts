@@ -1,8 +1,8 @@
 import type { MotifSet } from '../../composition';
-import { camellia, dahlia } from '../../elements/flowers';
-import { bayLeaf, roundLeaf, willowLeaf } from '../../elements/leaves';
-import { waterLily } from '../../elements/lilyPads';
-import { dewdrop, lotusCharm, windBell } from '../../elements/pondCharms';
+import { dewdrop, lotusCharm, windBell } from '../../elements/charms/pondCharms';
+import { camellia, dahlia } from '../../elements/plants/flowers';
+import { bayLeaf, roundLeaf, willowLeaf } from '../../elements/plants/leaves';
+import { waterLily } from '../../elements/plants/lilyPads';
 
 export const CLARITY_MOTIFS: MotifSet = {
   charms: [dewdrop, lotusCharm, windBell],

@@ -1,8 +1,8 @@
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
-import { createKoi, KOI_MARKINGS } from '../../elements/koi';
-import { createLilyPad, starWaterLily } from '../../elements/lilyPads';
-import { createPebbles } from '../../elements/riverStones';
-import { createBrokenRings } from '../../elements/stillWater';
+import { createKoi, KOI_MARKINGS } from '../../elements/animals/koi';
+import { createPebbles } from '../../elements/land/riverStones';
+import { createLilyPad, starWaterLily } from '../../elements/plants/lilyPads';
+import { createBrokenRings } from '../../elements/water/stillWater';
 import { PAGE_CENTRE } from '../../engine/page';
 import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';

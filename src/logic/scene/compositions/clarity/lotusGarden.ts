@@ -1,11 +1,11 @@
 import type { Composition, SceneContext } from '../../composition';
-import { lotus } from '../../elements/flowers';
-import { createLilyPad } from '../../elements/lilyPads';
-import { standingLotusBud, standingLotusLeaf } from '../../elements/lotusStems';
-import { createOpenLotus } from '../../elements/openLotus';
-import { createPebbles, steppingStone } from '../../elements/riverStones';
-import { createRippleRings } from '../../elements/stillWater';
-import { stoneLantern } from '../../elements/stoneLantern';
+import { createPebbles, steppingStone } from '../../elements/land/riverStones';
+import { lotus } from '../../elements/plants/flowers';
+import { createLilyPad } from '../../elements/plants/lilyPads';
+import { standingLotusBud, standingLotusLeaf } from '../../elements/plants/lotusStems';
+import { createOpenLotus } from '../../elements/plants/openLotus';
+import { stoneLantern } from '../../elements/structures/lanterns';
+import { createRippleRings } from '../../elements/water/stillWater';
 import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { repeatPath } from '../../kit/paths';
 import { createDots, createRays, getRadialPlacements } from '../../kit/patterns';

@@ -1,9 +1,9 @@
 import type { Point } from '../../../../types/geometry';
 import type { SceneContext } from '../../composition';
-import { createPebbles } from '../../elements/riverStones';
-import { waterGlint } from '../../elements/stillWater';
-import { hasAnyArea } from '../../framing';
-import { closeBelow } from '../../kit/contours';
+import { createPebbles } from '../../elements/land/riverStones';
+import { waterGlint } from '../../elements/water/stillWater';
+import { omitForAreas } from '../../framing';
+import { createShapeBelow } from '../../kit/contours';
 import { createCircle } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
@@ -22,7 +22,7 @@ export function createOpenWater(accessibilityLabel: string, horizonY: number): S
   return {
     accessibilityLabel,
     paletteSlot: 'deep',
-    pathData: closeBelow(`M-40 ${horizonY}H1040`),
+    pathData: createShapeBelow(horizonY),
     scatters: [{ elements: [waterGlint], count: 9, minScale: 0.7, maxScale: 1.1 }],
   };
 }
@@ -35,7 +35,7 @@ export function createHazySun(context: SceneContext, { radius, ...centre }: Poin
     pathData: createCircle({ radius: 100 }),
     detailPathData: 'M80 -60H44M87 -50H62M-100 10H-64M-98 20H-76M-87 50H-40M-80 60H-52M87 50H56M80 60H36',
   };
-  return hasAnyArea(context, 'chest') ? [] : [placeElement(sun, { ...centre, scale: radius / 100 })];
+  return omitForAreas(context, ['chest'], [placeElement(sun, { ...centre, scale: radius / 100 })]);
 }
 
 /** Returns `parts`, drawn for the lower left corner of the frame, in that corner or mirrored into the other. */

@@ -1,7 +1,7 @@
 import type { MotifSet } from '../../composition';
-import { camellia, daisy, wildRose } from '../../elements/flowers';
-import { bayLeaf, heartLeaf, roundLeaf } from '../../elements/leaves';
-import { biscuit, mitten, stitchedHeart } from '../../elements/teatime';
+import { biscuit, mitten, stitchedHeart } from '../../elements/charms/teatime';
+import { camellia, daisy, wildRose } from '../../elements/plants/flowers';
+import { bayLeaf, heartLeaf, roundLeaf } from '../../elements/plants/leaves';
 import { placeElement } from '../../sceneElement';
 import { EVENING_WEATHER } from '../../weather';
 

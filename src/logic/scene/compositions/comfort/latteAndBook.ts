@@ -1,11 +1,11 @@
 import type { Placement } from '../../../geometry/transform';
 import type { Composition, SceneContext } from '../../composition';
-import { createCableKnit, createNordicKnit } from '../../elements/blanketPatterns';
-import { createBlanket } from '../../elements/blankets';
-import { openBook } from '../../elements/books';
-import { planks } from '../../elements/interiors';
-import { createLatte } from '../../elements/latte';
-import { biscuit, jamBiscuit } from '../../elements/teatime';
+import { biscuit, jamBiscuit } from '../../elements/charms/teatime';
+import { createCableKnit, createNordicKnit } from '../../elements/home/blanketPatterns';
+import { createBlanket } from '../../elements/home/blankets';
+import { openBook } from '../../elements/home/books';
+import { planks } from '../../elements/home/interiors';
+import { createLatte } from '../../elements/home/latte';
 import { hasAnyArea } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
@@ -47,7 +47,7 @@ export const latteAndBook: Composition = {
     const { random, focus } = context;
     const style = pickBlanketStyle(context, [createCableKnit, createNordicKnit]);
     const blanket = createBlanket({ creases: BLANKET_CREASES, ...style });
-    // The book moves up when the bed or a sprig would cover it and the top of the page is free.
+    // The book moves up when the bed or a side ornament would cover it and the top of the page is free.
     const isBookAbove = hasAnyArea(context, 'stomach', 'hands') && !hasAnyArea(context, 'head', 'throat');
     const bookPlacement = isBookAbove ? { x: -150, y: -290, rotation: -16 } : { x: -210, y: 290, rotation: 18 };
     return {

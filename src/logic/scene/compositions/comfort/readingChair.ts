@@ -1,13 +1,19 @@
 import type { Random } from '../../../random';
 import type { Composition, Focus, SceneContext, SceneLayout } from '../../composition';
-import { createCableKnit, createFairIsle, createQuilting } from '../../elements/blanketPatterns';
-import { createBlanket } from '../../elements/blankets';
-import { ballOfWool, braidedRug, floorLamp, pedestalTable, pressedFlowerPicture } from '../../elements/furnishings';
-import { floorboards, sprigWallpaper, vineWallpaper } from '../../elements/interiors';
-import { createSmallMug } from '../../elements/mugs';
-import { steamWisps } from '../../elements/steam';
-import { archedWindow, createRoundWindow, windowSky } from '../../elements/windows';
-import { createWingChair } from '../../elements/wingChair';
+import { createCableKnit, createFairIsle, createQuilting } from '../../elements/home/blanketPatterns';
+import { createBlanket } from '../../elements/home/blankets';
+import {
+  ballOfWool,
+  braidedRug,
+  floorLamp,
+  pedestalTable,
+  pressedFlowerPicture,
+} from '../../elements/home/furnishings';
+import { floorboards, sprigWallpaper, vineWallpaper } from '../../elements/home/interiors';
+import { createSmallMug } from '../../elements/home/mugs';
+import { steamWisps } from '../../elements/home/steam';
+import { archedWindow, createRoundWindow, windowSky } from '../../elements/home/windows';
+import { createWingChair } from '../../elements/home/wingChair';
 import { PAGE_CENTRE } from '../../engine/page';
 import { hasAnyArea, omitForAreas } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';

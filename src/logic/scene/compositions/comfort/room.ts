@@ -1,9 +1,9 @@
 import type { SceneContext, SceneLayout } from '../../composition';
-import type { BlanketPattern, BlanketStyle } from '../../elements/blankets';
-import { createFringe, createTassels } from '../../elements/blanketTrims';
-import { vineWallpaper } from '../../elements/interiors';
-import { steamPlume, steamWisps } from '../../elements/steam';
-import { createRoundWindow, windowSky } from '../../elements/windows';
+import type { BlanketPattern, BlanketStyle } from '../../elements/home/blankets';
+import { createFringe, createTassels } from '../../elements/home/blanketTrims';
+import { vineWallpaper } from '../../elements/home/interiors';
+import { steamPlume, steamWisps } from '../../elements/home/steam';
+import { createRoundWindow, windowSky } from '../../elements/home/windows';
 import { hasAnyArea } from '../../framing';
 import type { SceneElement, ScenePart } from '../../sceneElement';
 

@@ -1,12 +1,12 @@
 import type { Random } from '../../../random';
 import type { Composition } from '../../composition';
-import { createCableKnit, createNordicKnit, createQuilting } from '../../elements/blanketPatterns';
-import { createBlanket } from '../../elements/blankets';
-import { createFringe } from '../../elements/blanketTrims';
-import { createFoldedBlanket, foldedBlanketTop } from '../../elements/foldedBlankets';
-import { floorboards, vineWallpaper } from '../../elements/interiors';
-import { createTeacup } from '../../elements/teacups';
-import { createRoundWindow } from '../../elements/windows';
+import { createCableKnit, createNordicKnit, createQuilting } from '../../elements/home/blanketPatterns';
+import { createBlanket } from '../../elements/home/blankets';
+import { createFringe } from '../../elements/home/blanketTrims';
+import { createFoldedBlanket, foldedBlanketTop } from '../../elements/home/foldedBlankets';
+import { floorboards, vineWallpaper } from '../../elements/home/interiors';
+import { createTeacup } from '../../elements/home/teacups';
+import { createRoundWindow } from '../../elements/home/windows';
 import { hasAnyArea } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 

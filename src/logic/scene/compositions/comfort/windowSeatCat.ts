@@ -1,15 +1,15 @@
 import type { Random } from '../../../random';
 import type { Composition, SceneContext } from '../../composition';
-import { createCableKnit, createFairIsle, createNordicKnit, createQuilting } from '../../elements/blanketPatterns';
-import { createBlanket } from '../../elements/blankets';
-import { dahlia, daisy } from '../../elements/flowers';
-import { cushion } from '../../elements/furnishings';
-import { windowSeat } from '../../elements/interiors';
-import { createSmallMug } from '../../elements/mugs';
-import { createSleepingCat } from '../../elements/sleepingCat';
-import { steamWisps } from '../../elements/steam';
-import { curtain, valance, windowSky } from '../../elements/windows';
-import { hasAnyArea } from '../../framing';
+import { createSleepingCat } from '../../elements/animals/sleepingCat';
+import { createCableKnit, createFairIsle, createNordicKnit, createQuilting } from '../../elements/home/blanketPatterns';
+import { createBlanket } from '../../elements/home/blankets';
+import { cushion } from '../../elements/home/furnishings';
+import { windowSeat } from '../../elements/home/interiors';
+import { createSmallMug } from '../../elements/home/mugs';
+import { steamWisps } from '../../elements/home/steam';
+import { curtain, valance, windowSky } from '../../elements/home/windows';
+import { dahlia, daisy } from '../../elements/plants/flowers';
+import { hasAnyArea, omitForAreas } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { COMFORT_MOTIFS } from './comfortMotifs';
@@ -42,8 +42,8 @@ const DRAPES = [
 
 /** Pendants replace the curtains, and any ornament that reaches the top of the page replaces the valance. */
 function createCurtains(context: SceneContext): ScenePart[] {
-  const { focus, frame, bodyAreas } = context;
-  if (bodyAreas.includes('throat')) {
+  const { focus, frame } = context;
+  if (hasAnyArea(context, 'throat')) {
     return [];
   }
   const y = focus.y - 150;
@@ -66,7 +66,7 @@ export const windowSeatCat: Composition = {
   id: 'comfort-window-seat-cat',
   motifs: COMFORT_MOTIFS,
   createLayout: (context) => {
-    const { random, focus, bodyAreas } = context;
+    const { random, focus } = context;
     const { patterns, ...drape } = random.pickItem(DRAPES);
     return {
       background: windowSky,
@@ -76,7 +76,7 @@ export const windowSeatCat: Composition = {
         placeElement(createFloweredCushion(random), { x: -396, y: 36, rotation: -10, scale: 0.94 }),
         createBlanket({ ...drape, ...pickBlanketStyle(context, patterns) }),
         // The rim of the halo would cut through the steam.
-        ...(bodyAreas.includes('chest') ? [] : [placeElement(steamWisps, { x: -166, y: -206 })]),
+        ...omitForAreas(context, ['chest'], [placeElement(steamWisps, { x: -166, y: -206 })]),
         placeElement(createSmallMug(random), { x: -166, y: -36 }),
         placeElement({ ...createSleepingCat(random), isSubject: true }, { x: 20, y: 112, scale: 1.2 }),
       ].map((part) => placeElement(part, focus)),

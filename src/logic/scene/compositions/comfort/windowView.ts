@@ -1,7 +1,7 @@
 import { getDistanceFromSubject, type SceneContext } from '../../composition';
-import { cottage } from '../../elements/cottages';
-import { mountain } from '../../elements/land';
-import { fir, poplar } from '../../elements/trees';
+import { mountain } from '../../elements/land/landforms';
+import { cottage } from '../../elements/structures/cottages';
+import { fir, poplar } from '../../elements/trees/smallTrees';
 import { PAGE_CENTRE } from '../../engine/page';
 import { hasAnyArea } from '../../framing';
 import { createDashes } from '../../kit/alongPath';
@@ -31,7 +31,7 @@ const LANDMARKS: ScenePart[] = [
 const HILLTOP_OFFSET = { x: 396, y: -66 };
 const LANDMARK_CLEARANCE = 90;
 
-/** Returns a valley whose floor is at `y`, with a landmark on each hill that the subject, halo and sprigs leave in view. */
+/** Returns a valley whose floor is at `y`, with a landmark on each hill that the subject and ornaments leave in view. */
 export function createWindowView(context: SceneContext, y: number): ScenePart[] {
   const { random, focus } = context;
   const landmarks = random.shuffleItems(LANDMARKS);

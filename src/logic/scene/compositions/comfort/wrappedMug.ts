@@ -1,8 +1,8 @@
 import type { Composition } from '../../composition';
-import { createCableKnit, createNordicKnit } from '../../elements/blanketPatterns';
-import { createBlanket } from '../../elements/blankets';
-import { floorboards } from '../../elements/interiors';
-import { createLargeMug, whippedCream } from '../../elements/mugs';
+import { createCableKnit, createNordicKnit } from '../../elements/home/blanketPatterns';
+import { createBlanket } from '../../elements/home/blankets';
+import { floorboards } from '../../elements/home/interiors';
+import { createLargeMug, whippedCream } from '../../elements/home/mugs';
 import { placeElement } from '../../sceneElement';
 
 import { COMFORT_MOTIFS } from './comfortMotifs';

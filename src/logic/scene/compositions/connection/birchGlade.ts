@@ -1,11 +1,12 @@
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import type { Composition, SceneContext, SceneLayout } from '../../composition';
-import { birchPerch, birchTwig, createBirchTrunk, risingBirchBough } from '../../elements/birch';
-import { turtleDovePair } from '../../elements/birdPairs';
-import { restingDoe, stag } from '../../elements/deer';
-import { camellia, wildRose } from '../../elements/flowers';
-import { bayLeaf } from '../../elements/leaves';
-import { berries } from '../../elements/plants';
+import { turtleDovePair } from '../../elements/animals/birdPairs';
+import { restingDoe, stag } from '../../elements/animals/deer';
+import { camellia, wildRose } from '../../elements/plants/flowers';
+import { berries } from '../../elements/plants/foliage';
+import { bayLeaf } from '../../elements/plants/leaves';
+import { birchPerch, birchTwig, createBirchTrunk, risingBirchBough } from '../../elements/trees/birch';
+import { hasAnyArea } from '../../framing';
 import { createContour } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
@@ -33,10 +34,11 @@ const BOUGH_HEIGHT = 232;
 /** How far down the drifting leaves reach between the trunks. */
 const DRIFT_DEPTH = 120;
 
-function getGlade({ frame, bodyAreas }: SceneContext): Glade {
-  const frameInset = frame.left + (bodyAreas.includes('throat') ? TRUNK_INSETS.throat : TRUNK_INSETS.usual);
-  const inset = bodyAreas.includes('hands') ? TRUNK_INSETS.hands : frameInset;
-  const left = bodyAreas.includes('not_sure') ? TRUNK_INSETS.notSure : inset;
+function getGlade(context: SceneContext): Glade {
+  const { frame } = context;
+  const frameInset = frame.left + (hasAnyArea(context, 'throat') ? TRUNK_INSETS.throat : TRUNK_INSETS.usual);
+  const inset = hasAnyArea(context, 'hands') ? TRUNK_INSETS.hands : frameInset;
+  const left = hasAnyArea(context, 'not_sure') ? TRUNK_INSETS.notSure : inset;
   const halfWidth = (PAGE_SIZE - inset - left) / 2;
   return { centreX: left + halfWidth, halfWidth, scale: halfWidth / NOMINAL_HALF_WIDTH };
 }
@@ -46,15 +48,16 @@ function placeOnBothTrunks(part: ScenePart, y: number, { centreX, halfWidth, sca
 }
 
 /** Pendants take the place of the boughs, and a halo or a canopy leaves room only for twigs. */
-function createBoughs({ frame, bodyAreas }: SceneContext, glade: Glade): ScenePart[] {
-  if (bodyAreas.includes('throat')) {
+function createBoughs(context: SceneContext, glade: Glade): ScenePart[] {
+  const { frame } = context;
+  if (hasAnyArea(context, 'throat')) {
     return [];
   }
-  if (bodyAreas.includes('chest')) {
-    return bodyAreas.includes('head') ? [] : placeOnBothTrunks(birchTwig, frame.top + 76, glade);
+  if (hasAnyArea(context, 'chest')) {
+    return hasAnyArea(context, 'head') ? [] : placeOnBothTrunks(birchTwig, frame.top + 76, glade);
   }
-  const top = bodyAreas.includes('not_sure') ? DRIFT_DEPTH : frame.top;
-  return bodyAreas.includes('head')
+  const top = hasAnyArea(context, 'not_sure') ? DRIFT_DEPTH : frame.top;
+  return hasAnyArea(context, 'head')
     ? placeOnBothTrunks(birchTwig, 350, glade)
     : placeOnBothTrunks(risingBirchBough, top + BOUGH_HEIGHT * glade.scale, glade);
 }
@@ -69,9 +72,10 @@ function createTrunks({ random, frame }: SceneContext, { centreX, halfWidth }: G
   );
 }
 
-/** A posy at the foot of each trunk, unless a sprig or the corner of the border is there. */
-function createUndergrowth({ random, frame, bodyAreas }: SceneContext, glade: Glade): ScenePart[] {
-  if (bodyAreas.includes('hands') || bodyAreas.includes('whole_body')) {
+/** A posy at the foot of each trunk, unless a side ornament or the corner of the border is there. */
+function createUndergrowth(context: SceneContext, glade: Glade): ScenePart[] {
+  const { random, frame } = context;
+  if (hasAnyArea(context, 'hands', 'whole_body')) {
     return [];
   }
   const leaf = placeElement({ ...bayLeaf, isOptional: true }, { y: -44 });
@@ -105,7 +109,7 @@ function createDeerView(context: SceneContext, { centreX, halfWidth, scale }: Gl
 
 function createDoveView(context: SceneContext, glade: Glade): GladeView {
   const { centreX, scale } = glade;
-  const perchY = context.bodyAreas.includes('chest') ? context.focus.y + 50 : PERCH_Y;
+  const perchY = hasAnyArea(context, 'chest') ? context.focus.y + 50 : PERCH_Y;
   const meadowY = context.frame.bottom - 130;
   return {
     backdrop: [{ minDensity: 0.2, parts: createValleySides(context, { floorY: meadowY, height: 84 }) }],
@@ -123,7 +127,7 @@ export const birchGlade: Composition = {
   createLayout: (context) => {
     const glade = getGlade(context);
     // The stomach bed takes the ground that the deer need.
-    const hasDeer = context.random.getBoolean(0.6) && !context.bodyAreas.includes('stomach');
+    const hasDeer = context.random.getBoolean(0.6) && !hasAnyArea(context, 'stomach');
     const { backdrop, scenery } = hasDeer ? createDeerView(context, glade) : createDoveView(context, glade);
     return {
       background: { accessibilityLabel: 'Sky', paletteSlot: 'sky', hasWeather: true },

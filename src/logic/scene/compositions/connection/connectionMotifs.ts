@@ -1,9 +1,9 @@
 import type { MotifSet } from '../../composition';
-import { birchLeaf } from '../../elements/birch';
-import { camellia, dahlia, daisy, wildRose } from '../../elements/flowers';
-import { bayLeaf, heartLeaf } from '../../elements/leaves';
-import { paperLantern } from '../../elements/paperLanterns';
-import { acorn, carvedHeart } from '../../elements/woodlandCharms';
+import { acorn, carvedHeart } from '../../elements/charms/woodlandCharms';
+import { camellia, dahlia, daisy, wildRose } from '../../elements/plants/flowers';
+import { bayLeaf, heartLeaf } from '../../elements/plants/leaves';
+import { paperLantern } from '../../elements/structures/lanterns';
+import { birchLeaf } from '../../elements/trees/birch';
 
 export const CONNECTION_MOTIFS: MotifSet = {
   charms: [carvedHeart, acorn, paperLantern],

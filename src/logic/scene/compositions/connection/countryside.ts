@@ -2,12 +2,12 @@ import { range } from 'es-toolkit';
 
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import { getCountForDensity, type SceneContext } from '../../composition';
-import { crocus, primrose, tulipPlant } from '../../elements/meadowFlowers';
-import { grassTuft, seedHeads } from '../../elements/plants';
+import { grassTuft, seedHeads } from '../../elements/plants/foliage';
+import { crocus, primrose, tulipPlant } from '../../elements/plants/meadowFlowers';
 import { PAGE_CENTRE } from '../../engine/page';
 import { closeBelow, getContourPoint } from '../../kit/contours';
+import { mirrorAcrossPage } from '../../kit/mirroring';
 import { createDividers } from '../../kit/patterns';
-import { mirrorAcrossPage } from '../../ornaments/ornament';
 import type { PathSource, SceneElement, ScenePart } from '../../sceneElement';
 
 /** A pair of trees stands as low as it can, and spreads over the zones of the side ornaments before it shrinks. */

@@ -1,13 +1,13 @@
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
-import { distantBird } from '../../elements/birds';
-import { createHammock } from '../../elements/hammock';
-import { ripple } from '../../elements/land';
-import { createPalm } from '../../elements/palms';
-import { createLanternString, paperLantern } from '../../elements/paperLanterns';
-import { grassTuft } from '../../elements/plants';
-import { scallopShell, snailShell, starfish } from '../../elements/shells';
-import { speck } from '../../elements/stars';
-import { fitSubject, type SubjectFit } from '../../framing';
+import { distantBird } from '../../elements/animals/birds';
+import { scallopShell, snailShell, starfish } from '../../elements/charms/shells';
+import { grassTuft } from '../../elements/plants/foliage';
+import { speck } from '../../elements/sky/stars';
+import { createHammock } from '../../elements/structures/hammock';
+import { createLanternString, paperLantern } from '../../elements/structures/lanterns';
+import { createPalm } from '../../elements/trees/palms';
+import { ripple } from '../../elements/water/stillWater';
+import { fitSubject, hasAnyArea, type SubjectFit } from '../../framing';
 import { createRays } from '../../kit/patterns';
 import { createCircle } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
@@ -46,8 +46,9 @@ const sea: SceneElement = {
 };
 
 /** Returns lanterns against the sky, or a sunset over the sea. The chest's halo takes the place of the sun. */
-function createEveningView({ random, bodyAreas }: SceneContext): ScenePart[] {
-  const hasHalo = bodyAreas.includes('chest');
+function createEveningView(context: SceneContext): ScenePart[] {
+  const { random } = context;
+  const hasHalo = hasAnyArea(context, 'chest');
   if (!hasHalo && random.getBoolean(0.4)) {
     return [createLanternString('M-296 -470Q0 -340 300 -470')];
   }

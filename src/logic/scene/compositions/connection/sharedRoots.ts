@@ -1,14 +1,14 @@
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
-import { HEART_OFFSET, HEART_ROOTS, rootHeart, rootlets } from '../../elements/joinedRoots';
-import { stone } from '../../elements/land';
-import { bayLeaf } from '../../elements/leaves';
-import { crocus } from '../../elements/meadowFlowers';
-import { createGinkgo, createOak } from '../../elements/spreadingTrees';
-import { createSpruce } from '../../elements/spruce';
-import { speck } from '../../elements/stars';
+import { stone } from '../../elements/land/landforms';
+import { bayLeaf } from '../../elements/plants/leaves';
+import { crocus } from '../../elements/plants/meadowFlowers';
+import { speck } from '../../elements/sky/stars';
+import { HEART_OFFSET, HEART_ROOTS, rootHeart, rootlets } from '../../elements/trees/joinedRoots';
+import { createGinkgo, createOak } from '../../elements/trees/spreadingTrees';
+import { createSpruce } from '../../elements/trees/spruce';
 import { fitSubject, type SubjectFit } from '../../framing';
 import { createScallops } from '../../kit/alongPath';
-import { closeBelow } from '../../kit/contours';
+import { closeBelow, createShapeBelow } from '../../kit/contours';
 import { joinIntoShape } from '../../kit/paths';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
@@ -51,7 +51,7 @@ function createSoil(context: SceneContext, ground: Focus): ScenePart[] {
   const bottomY = ground.y + 480 * ground.scale;
   const hollowBelowRoots = `M-40 ${sideY}C100 ${sideY} 80 ${bottomY} 500 ${bottomY}S900 ${sideY} 1040 ${sideY}`;
   return [
-    { accessibilityLabel: 'Soil', paletteSlot: 'coral', pathData: closeBelow(`M-40 ${ground.y - 6}H1040`), scatters },
+    { accessibilityLabel: 'Soil', paletteSlot: 'coral', pathData: createShapeBelow(ground.y - 6), scatters },
     { accessibilityLabel: 'Deep soil', paletteSlot: 'deep', pathData: closeBelow(hollowBelowRoots), scatters },
   ];
 }

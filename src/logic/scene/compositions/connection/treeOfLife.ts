@@ -1,12 +1,12 @@
 import { SUBJECT_RADIUS, type Composition, type Focus, type SceneContext } from '../../composition';
-import { birchLeaf } from '../../elements/birch';
-import { songbird } from '../../elements/birds';
-import { restingDoe } from '../../elements/deer';
-import { createEntwinedFoliage, entwinedTrunks, sharedCrown, type LeafSize } from '../../elements/entwinedTrees';
-import { tulip, wildRose } from '../../elements/flowers';
-import { bayLeaf, heartLeaf } from '../../elements/leaves';
-import { carvedHeart } from '../../elements/woodlandCharms';
-import { fitSubject, type SubjectFit } from '../../framing';
+import { songbird } from '../../elements/animals/birds';
+import { restingDoe } from '../../elements/animals/deer';
+import { carvedHeart } from '../../elements/charms/woodlandCharms';
+import { tulip, wildRose } from '../../elements/plants/flowers';
+import { bayLeaf, heartLeaf } from '../../elements/plants/leaves';
+import { birchLeaf } from '../../elements/trees/birch';
+import { createEntwinedFoliage, entwinedTrunks, sharedCrown, type LeafSize } from '../../elements/trees/entwinedTrees';
+import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { createContour } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
@@ -30,8 +30,8 @@ const MIN_SCALES = { medium: 0.8, small: 0.85 };
 
 /** The chest's halo becomes the crown, so there the leaves fit inside it. */
 function getGroundPlacement(context: SceneContext): Focus {
-  const { focus, bodyAreas } = context;
-  if (!bodyAreas.includes('chest')) {
+  const { focus } = context;
+  if (!hasAnyArea(context, 'chest')) {
     return fitSubject(context, TREES_FIT);
   }
   const scale = (SUBJECT_RADIUS * focus.scale + 10) / FOLIAGE_CIRCLE.radius;
@@ -45,7 +45,8 @@ function getLeafSize(density: number, scale: number): LeafSize {
   return density >= 0.2 && scale >= MIN_SCALES.medium ? 'medium' : 'large';
 }
 
-function createTrees({ random, density, bodyAreas }: SceneContext, ground: Focus): ScenePart {
+function createTrees(context: SceneContext, ground: Focus): ScenePart {
+  const { random, density } = context;
   const emblem = random.pickItem([
     placeElement(carvedHeart, { y: 10, scale: 1.3 }),
     wildRose,
@@ -53,7 +54,7 @@ function createTrees({ random, density, bodyAreas }: SceneContext, ground: Focus
   ]);
   const leaf = random.pickItem([bayLeaf, birchLeaf, placeElement(heartLeaf, { scale: 0.94 })]);
   const parts = [
-    ...(bodyAreas.includes('chest') ? [] : [sharedCrown]),
+    ...omitForAreas(context, ['chest'], [sharedCrown]),
     createEntwinedFoliage(leaf, getLeafSize(density, ground.scale)),
     { linePathData: 'M0 80V-40' },
     placeElement(emblem, { y: -70, scale: 0.84 }),
@@ -63,12 +64,13 @@ function createTrees({ random, density, bodyAreas }: SceneContext, ground: Focus
 }
 
 /** Two of a kind, facing the trunks. */
-function createCompanions({ random, density, frame, bodyAreas }: SceneContext, ground: Focus): ScenePart[] {
+function createCompanions(context: SceneContext, ground: Focus): ScenePart[] {
+  const { random, density, frame } = context;
   const doe = placeElement(restingDoe, { scale: 0.7 });
   const companion = density < 0.2 ? doe : random.pickItem([doe, placeElement(songbird, { scale: 0.9 })]);
   const offset = ROOT_REACH * ground.scale + COMPANION_HALF_WIDTH;
   // They come forward onto the meadow unless the stomach bed is there.
-  const y = bodyAreas.includes('stomach') ? ground.y + 50 : Math.min(ground.y + 170, frame.bottom - 34);
+  const y = hasAnyArea(context, 'stomach') ? ground.y + 50 : Math.min(ground.y + 170, frame.bottom - 34);
   return [ground.x - offset, ground.x + offset]
     .filter((x) => x > frame.left + COMPANION_HALF_WIDTH && x < frame.right - COMPANION_HALF_WIDTH)
     .map((x) => placeElement({ ...companion, isOptional: true }, { x, y, isMirrored: x > ground.x }));

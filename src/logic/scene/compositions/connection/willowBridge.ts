@@ -1,14 +1,15 @@
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
-import { swanPair } from '../../elements/birdPairs';
-import { lotus } from '../../elements/flowers';
-import { stoneFootbridge, woodenFootbridge } from '../../elements/footbridges';
-import { ripple } from '../../elements/land';
-import { cherryTree, maple, pearTree } from '../../elements/leaningTrees';
-import { createLilyPad } from '../../elements/lilyPads';
-import { grassTuft, seedHeads } from '../../elements/plants';
-import { weepingWillow } from '../../elements/weepingWillow';
-import { fitSubject, type SubjectFit } from '../../framing';
+import { swanPair } from '../../elements/animals/birdPairs';
+import { lotus } from '../../elements/plants/flowers';
+import { grassTuft, seedHeads } from '../../elements/plants/foliage';
+import { createLilyPad } from '../../elements/plants/lilyPads';
+import { stoneFootbridge, woodenFootbridge } from '../../elements/structures/footbridges';
+import { cherryTree, maple, pearTree } from '../../elements/trees/leaningTrees';
+import { weepingWillow } from '../../elements/trees/weepingWillow';
+import { ripple } from '../../elements/water/stillWater';
+import { fitSubject, hasAnyArea, type SubjectFit } from '../../framing';
 import { getPointsAlong } from '../../kit/alongPath';
+import { addMirroredCopy } from '../../kit/mirroring';
 import { repeatPath } from '../../kit/paths';
 import { createDividers } from '../../kit/patterns';
 import { createEllipse } from '../../kit/shapes';
@@ -79,12 +80,12 @@ export const willowBridge: Composition = {
   id: 'connection-willow-bridge',
   motifs: CONNECTION_MOTIFS,
   createLayout: (context) => {
-    const { random, bodyAreas } = context;
-    const hasPendants = bodyAreas.includes('throat');
+    const { random } = context;
+    const hasPendants = hasAnyArea(context, 'throat');
     const parts = [
       farHill,
       createRiver(context),
-      ...[false, true].map((isMirrored) => placeElement(leftBank, { isMirrored })),
+      ...addMirroredCopy(leftBank),
       random.pickItem([woodenFootbridge, stoneFootbridge]),
       placeElement({ ...weepingWillow, isSubject: true }, { x: -322, y: 50 }),
       placeElement({ ...random.pickItem([cherryTree, maple, pearTree]), isSubject: true }, { x: 320, y: 50 }),

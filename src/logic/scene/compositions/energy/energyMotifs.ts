@@ -1,7 +1,7 @@
 import type { MotifSet } from '../../composition';
-import { dahlia, daisy, wildRose } from '../../elements/flowers';
-import { willowLeaf } from '../../elements/leaves';
-import { kelpBlade, scallopShell, snailShell, starfish } from '../../elements/shells';
+import { kelpBlade, scallopShell, snailShell, starfish } from '../../elements/charms/shells';
+import { dahlia, daisy, wildRose } from '../../elements/plants/flowers';
+import { willowLeaf } from '../../elements/plants/leaves';
 
 export const ENERGY_MOTIFS: MotifSet = {
   charms: [scallopShell, starfish, snailShell],

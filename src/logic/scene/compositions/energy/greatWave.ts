@@ -1,16 +1,16 @@
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
-import { BAND_DECORATIONS, createBreaker, createGreatWave, sprayDrop } from '../../elements/breakingWaves';
-import { mountain } from '../../elements/land';
-import { seaBream } from '../../elements/seaBream';
-import { WOODBLOCK_SUNS } from '../../elements/seaSuns';
-import { speck } from '../../elements/stars';
-import { hasAnyArea, fitSubject, ROUND_SUBJECT } from '../../framing';
-import { closeBelow, createCuspedContour } from '../../kit/contours';
+import { seaBream } from '../../elements/animals/seaBream';
+import { mountain } from '../../elements/land/landforms';
+import { speck } from '../../elements/sky/stars';
+import { WOODBLOCK_SUNS } from '../../elements/sky/suns';
+import { BAND_DECORATIONS, createBreaker, createGreatWave, sprayDrop } from '../../elements/water/breakingWaves';
+import { fitSubject, hasAnyArea, ROUND_SUBJECT } from '../../framing';
+import { closeBelow, createCuspedContour, createShapeBelow } from '../../kit/contours';
 import { createDividers, createScales } from '../../kit/patterns';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';
-import { createFlatSea, isSkyOpen } from './seascape';
+import { isSkyOpen } from './seascape';
 
 /** From this density the far sea is rows of small arches rather than ripples. */
 const ARCHED_SEA_DENSITY = 0.65;
@@ -48,13 +48,13 @@ function createFarSea(context: SceneContext, horizonY: number): SceneElement {
     accessibilityLabel: 'Far sea',
     paletteSlot: 'sky',
     parts: [
-      { maxDensity: ARCHED_SEA_DENSITY, pathData: createFlatSea(horizonY), parts: [createDividers(ripples, 0.2)] },
+      { maxDensity: ARCHED_SEA_DENSITY, pathData: createShapeBelow(horizonY), parts: [createDividers(ripples, 0.2)] },
       { minDensity: ARCHED_SEA_DENSITY, pathData: closeBelow(skyline), linePathData: archRows },
     ],
   };
 }
 
-/** A shoal or a second wave. Fish are hard to see on a dense page, and sprigs leave room for neither. */
+/** A shoal or a second wave. Fish are hard to see on a dense page, and side ornaments leave room for neither. */
 function createCompanions(context: SceneContext): ScenePart[] {
   const { random, density, frame } = context;
   if (hasAnyArea(context, 'hands')) {

@@ -1,11 +1,11 @@
 import { interpolateNumber } from '../../../geometry/point';
 import type { Placement } from '../../../geometry/transform';
 import type { Composition, Focus, SceneContext } from '../../composition';
-import { createDolphin, dolphinCalf } from '../../elements/dolphin';
-import { haloSun, PARTLY_HIDDEN_SUNS } from '../../elements/seaSuns';
-import { createWaveRows, roller } from '../../elements/swells';
-import { createWhale } from '../../elements/whale';
-import { hasAnyArea, fitSubject, ROUND_SUBJECT } from '../../framing';
+import { createDolphin, dolphinCalf } from '../../elements/animals/dolphin';
+import { createWhale } from '../../elements/animals/whale';
+import { haloSun, PARTLY_HIDDEN_SUNS } from '../../elements/sky/suns';
+import { createWaveRows, roller } from '../../elements/water/swells';
+import { fitSubject, hasAnyArea, ROUND_SUBJECT } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';

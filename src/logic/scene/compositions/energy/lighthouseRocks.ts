@@ -1,18 +1,19 @@
 import { range } from 'es-toolkit';
 
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
-import { createBreaker } from '../../elements/breakingWaves';
-import { cottage } from '../../elements/cottages';
-import { createLighthouse, LANTERN_Y, lighthouseBeam } from '../../elements/lighthouse';
-import { seaRocks } from '../../elements/seaRocks';
-import { haloSun, scallopedSun } from '../../elements/seaSuns';
-import { hasAnyArea, fitSubject, ROUND_SUBJECT } from '../../framing';
-import { closeBelow, createCuspedContour } from '../../kit/contours';
+import { seaRocks } from '../../elements/land/rocks';
+import { haloSun, scallopedSun } from '../../elements/sky/suns';
+import { cottage } from '../../elements/structures/cottages';
+import { createLighthouse, LANTERN_Y, lighthouseBeam } from '../../elements/structures/lighthouse';
+import { createBreaker } from '../../elements/water/breakingWaves';
+import { fitSubject, hasAnyArea, ROUND_SUBJECT } from '../../framing';
+import { closeBelow, createCuspedContour, createShapeBelow } from '../../kit/contours';
+import { addMirroredCopy } from '../../kit/mirroring';
 import { createDividers } from '../../kit/patterns';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';
-import { createFlatSea, createSeaSky } from './seascape';
+import { createSeaSky } from './seascape';
 
 const MIN_SURF_HEIGHT = 80;
 
@@ -36,7 +37,7 @@ function createLights(context: SceneContext, tower: Focus): ScenePart {
     scallopedSun,
     isSunLarge ? { x: -146, y: HORIZON_Y - 26, scale: 1.1 } : { x: -250, y: HORIZON_Y - 20, scale: 0.92 },
   );
-  const beams = [false, true].map((isMirrored) => placeElement(lighthouseBeam, { y: LANTERN_Y, isMirrored }));
+  const beams = addMirroredCopy(placeElement(lighthouseBeam, { y: LANTERN_Y }));
   return placeElement({ parts: hasAnyArea(context, 'throat', 'not_sure') ? [sun] : [sun, ...beams] }, tower);
 }
 
@@ -47,7 +48,7 @@ function createSea(context: SceneContext, horizonY: number): SceneElement {
   return {
     accessibilityLabel: 'Sea',
     paletteSlot: 'deep',
-    pathData: createFlatSea(horizonY),
+    pathData: createShapeBelow(horizonY),
     parts: [createDividers(crests, 0.8)],
   };
 }

@@ -2,9 +2,9 @@ import { range } from 'es-toolkit';
 
 import { interpolateNumber } from '../../../geometry/point';
 import { SUBJECT_RADIUS, type Composition, type Focus, type SceneContext } from '../../composition';
-import { createMandalaDisc, createMandalaRays, MANDALA_RAY_RADIUS } from '../../elements/mandalaSun';
-import { createScallopedSwell, createScrolledSwell } from '../../elements/patternedSwells';
-import { createWaveRows, FAN_WAVE_RADIUS, PATTERNED_FAN_WAVES, ringedFanWave } from '../../elements/swells';
+import { createMandalaDisc, createMandalaRays, MANDALA_RAY_RADIUS } from '../../elements/sky/mandalaSun';
+import { createScallopedSwell, createScrolledSwell } from '../../elements/water/patternedSwells';
+import { createWaveRows, FAN_WAVE_RADIUS, PATTERNED_FAN_WAVES, ringedFanWave } from '../../elements/water/swells';
 import { PAGE_CENTRE } from '../../engine/page';
 import { hasAnyArea } from '../../framing';
 import { createContour } from '../../kit/contours';

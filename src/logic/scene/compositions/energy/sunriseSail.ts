@@ -3,15 +3,16 @@ import { clamp, range } from 'es-toolkit';
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import { interpolateNumber } from '../../../geometry/point';
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
-import { ripple } from '../../elements/land';
-import { createSailingBoat } from '../../elements/sailingBoats';
-import { createRadiantSun, haloSun } from '../../elements/seaSuns';
-import { createPeakedWaves, PEAKED_WAVE_HEIGHT, PEAKED_WAVE_WIDTH } from '../../elements/swells';
-import { hasAnyArea, fitSubject, ROUND_SUBJECT } from '../../framing';
+import { createRadiantSun, haloSun } from '../../elements/sky/suns';
+import { createSailingBoat } from '../../elements/structures/sailingBoats';
+import { ripple } from '../../elements/water/stillWater';
+import { createPeakedWaves, PEAKED_WAVE_HEIGHT, PEAKED_WAVE_WIDTH } from '../../elements/water/swells';
+import { fitSubject, hasAnyArea, ROUND_SUBJECT } from '../../framing';
+import { createShapeBelow } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { ENERGY_MOTIFS } from './energyMotifs';
-import { createFlatSea, createSeaSky, isSkyOpen } from './seascape';
+import { createSeaSky, isSkyOpen } from './seascape';
 
 const MIN_BOAT_X = 440;
 /** Keeps the right of the page free for the sun. */
@@ -79,7 +80,7 @@ export const sunriseSail: Composition = {
         {
           accessibilityLabel: 'Far sea',
           paletteSlot: 'pine',
-          pathData: createFlatSea(horizonY),
+          pathData: createShapeBelow(horizonY),
           scatters: [{ elements: [ripple], count: 4 }],
         },
         placeElement(

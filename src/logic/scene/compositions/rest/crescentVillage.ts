@@ -1,11 +1,12 @@
 import type { BodyArea } from '../../../../types/checkIn';
 import { createTransform } from '../../../geometry/transform';
 import type { Composition, SceneContext } from '../../composition';
-import { campLantern } from '../../elements/campLantern';
-import { CRESCENT_RADIUS, sleepingCrescent, starryCrescent } from '../../elements/celestialCrescents';
-import { createOrnateCrescent } from '../../elements/ornateCrescent';
-import { compassStar, star } from '../../elements/stars';
+import { CRESCENT_RADIUS, sleepingCrescent, starryCrescent } from '../../elements/sky/celestialCrescents';
+import { createOrnateCrescent } from '../../elements/sky/ornateCrescent';
+import { compassStar, star } from '../../elements/sky/stars';
+import { campLantern } from '../../elements/structures/lanterns';
 import { PAGE_CENTRE } from '../../engine/page';
+import { hasAnyArea } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
 import { createHillRange } from './hills';
@@ -38,18 +39,17 @@ function createMoonWithCharm({ random }: SceneContext, { x, y, radius }: Disc): 
 
 /** A street crowns each hill. The nearest is left out where it would crowd the halo or the bed. */
 function createVillage(context: SceneContext, moon: Disc): ScenePart[] {
-  const { frame, bodyAreas } = context;
+  const { frame } = context;
   const summits = [
     { x: 130, y: frame.bottom - 190 },
     { x: 870, y: frame.bottom - 180 },
     { x: 500, y: frame.bottom - 68 },
   ];
   const { hills, ridges } = createHillRange(context, { summits, width: 1600, height: 210 });
-  const getSideMargin = (...areas: BodyArea[]) =>
-    areas.some((area) => bodyAreas.includes(area)) ? ORNAMENT_MARGIN : STREET_MARGIN;
+  const getSideMargin = (...areas: BodyArea[]) => (hasAnyArea(context, ...areas) ? ORNAMENT_MARGIN : STREET_MARGIN);
   const leftX = frame.left + getSideMargin('hands', 'not_sure');
   const rightX = frame.right - getSideMargin('hands');
-  const hasNearStreet = !bodyAreas.includes('chest') && !bodyAreas.includes('stomach');
+  const hasNearStreet = !hasAnyArea(context, 'chest', 'stomach');
   const valleyHalfWidth = hasNearStreet ? 110 : 20;
   return [
     ...createStreet(context, { ridge: ridges[0], startX: leftX, endX: PAGE_CENTRE - valleyHalfWidth, moon }),
@@ -66,7 +66,7 @@ export const crescentVillage: Composition = {
   motifs: REST_MOTIFS,
   createLayout: (context) => {
     const sky = getOpenSky(context, { maxRadius: 310, groundDepth: VILLAGE_HEIGHT });
-    const moon = { ...sky, radius: sky.radius - (context.bodyAreas.includes('chest') ? HALO_CLEARANCE : 0) };
+    const moon = { ...sky, radius: sky.radius - (hasAnyArea(context, 'chest') ? HALO_CLEARANCE : 0) };
     return {
       background: createNightSky(context, createCrescentGlow(context, moon)),
       scenery: [createMoonWithCharm(context, moon), ...createVillage(context, moon)],

@@ -1,15 +1,15 @@
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
-import { CRESCENT_RADIUS, filigreeCrescent } from '../../elements/celestialCrescents';
-import { createFullMoon, FULL_MOON_RADIUS, plainFullMoon } from '../../elements/fullMoon';
-import { crocus } from '../../elements/meadowFlowers';
-import { createFern, grassTuft, seedHeads } from '../../elements/plants';
-import { createPolypody } from '../../elements/polypody';
-import { createSleepingFox } from '../../elements/sleepingFox';
-import { bonnetToadstool, flyAgaric } from '../../elements/toadstools';
-import { trailingCloud } from '../../elements/trailingCloud';
-import { getOpenBounds } from '../../framing';
+import { createSleepingFox } from '../../elements/animals/sleepingFox';
+import { createFern, grassTuft, seedHeads } from '../../elements/plants/foliage';
+import { crocus } from '../../elements/plants/meadowFlowers';
+import { createPolypody } from '../../elements/plants/polypody';
+import { bonnetToadstool, flyAgaric } from '../../elements/plants/toadstools';
+import { CRESCENT_RADIUS, filigreeCrescent } from '../../elements/sky/celestialCrescents';
+import { trailingCloud } from '../../elements/sky/clouds';
+import { createFullMoon, FULL_MOON_RADIUS, plainFullMoon } from '../../elements/sky/fullMoon';
+import { getOpenBounds, hasAnyArea, omitForAreas } from '../../framing';
 import { closeBelow } from '../../kit/contours';
-import { mirrorAcrossPage } from '../../ornaments/ornament';
+import { mirrorAcrossPage } from '../../kit/mirroring';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { createHillRange } from './hills';
@@ -35,7 +35,7 @@ function createMoon(context: SceneContext, fox: Focus): { moon: ScenePart; glow:
     const moon = placeElement(filigreeCrescent, { ...disc, scale: radius / CRESCENT_RADIUS, isMirrored: true });
     return { moon, glow: createCrescentGlow(context, disc) };
   }
-  if (context.bodyAreas.includes('chest')) {
+  if (hasAnyArea(context, 'chest')) {
     const haloDisc = expandToHalo(context, sky);
     return {
       moon: placeElement(plainFullMoon, { ...haloDisc, scale: haloDisc.radius / FULL_MOON_RADIUS, rotation: -50 }),
@@ -51,15 +51,16 @@ function createMoon(context: SceneContext, fox: Focus): { moon: ScenePart; glow:
   return { moon, glow: createFullMoonGlow(context, disc) };
 }
 
-/** The sprigs of the hands replace both ferns, and the drifting leaves replace the left one. */
-function createFerns({ random, bodyAreas, density, frame }: SceneContext, y: number): ScenePart[] {
-  if (bodyAreas.includes('hands')) {
+/** The ornaments of the hands replace both ferns, and the drifting leaves replace the left one. */
+function createFerns(context: SceneContext, y: number): ScenePart[] {
+  const { random, density, frame } = context;
+  if (hasAnyArea(context, 'hands')) {
     return [];
   }
   const frond =
     density > 0.5 || random.getBoolean() ? createPolypody(FERN_SPINE, 0.8) : createFern({ spine: FERN_SPINE });
   const fern = placeElement(frond, { x: frame.left + 254, y });
-  return bodyAreas.includes('not_sure') ? [mirrorAcrossPage(fern)] : [fern, mirrorAcrossPage(fern)];
+  return hasAnyArea(context, 'not_sure') ? [mirrorAcrossPage(fern)] : [fern, mirrorAcrossPage(fern)];
 }
 
 function createGlade({ density }: SceneContext, y: number): SceneElement {
@@ -75,21 +76,22 @@ function createGlade({ density }: SceneContext, y: number): SceneElement {
 }
 
 /** Returns a toadstool in the bottom left corner, with a smaller one beside it on a dense page. */
-function createToadstoolClump({ frame, bodyAreas }: SceneContext, toadstool: SceneElement): ScenePart {
-  const youngToadstool = { ...toadstool, minDensity: 0.5, isOptional: bodyAreas.includes('stomach') };
+function createToadstoolClump(context: SceneContext, toadstool: SceneElement): ScenePart {
+  const { frame } = context;
+  const youngToadstool = { ...toadstool, minDensity: 0.5, isOptional: hasAnyArea(context, 'stomach') };
   const parts = [
     placeElement(toadstool, { rotation: -4 }),
     placeElement(youngToadstool, { x: 66, y: 10, scale: 0.8, rotation: 24 }),
   ];
   // A border has a medallion in the corner.
-  return placeElement({ parts }, { x: bodyAreas.includes('whole_body') ? 196 : 126, y: frame.bottom - 38 });
+  return placeElement({ parts }, { x: hasAnyArea(context, 'whole_body') ? 196 : 126, y: frame.bottom - 38 });
 }
 
 export const foxHollow: Composition = {
   id: 'rest-fox-hollow',
   motifs: REST_MOTIFS,
   createLayout: (context) => {
-    const { random, density, bodyAreas, frame } = context;
+    const { random, density, frame } = context;
     const scale = getForegroundScale(context);
     const fox = {
       x: 515,
@@ -105,7 +107,7 @@ export const foxHollow: Composition = {
     const [leftToadstool, rightToadstool] = random.shuffleItems([flyAgaric, bonnetToadstool]);
     return {
       background: createNightSky(context, glow),
-      backdrop: bodyAreas.includes('chest') ? [] : [cloud],
+      backdrop: omitForAreas(context, ['chest'], [cloud]),
       scenery: [
         { ...moon, isSubject: true },
         ...createHillRange(context, { summits, width: 760, height: 240, isPlain: density < 0.9 }).hills,

@@ -1,7 +1,12 @@
 import type { Point } from '../../../../types/geometry';
 import type { SceneContext } from '../../composition';
-import { firSilhouette } from '../../elements/firSilhouette';
-import { createBandedKnoll, createFurrowedKnoll, createKnollRidge, createStitchedKnoll } from '../../elements/knoll';
+import {
+  createBandedKnoll,
+  createFurrowedKnoll,
+  createKnollRidge,
+  createStitchedKnoll,
+} from '../../elements/land/knoll';
+import { firSilhouette } from '../../elements/trees/silhouettes';
 import { getContourPoint } from '../../kit/contours';
 import { placePath } from '../../kit/paths';
 import { placeElement, type PathSource, type ScenePart } from '../../sceneElement';

@@ -1,17 +1,17 @@
 import { clamp } from 'es-toolkit';
 
 import type { Composition, SceneContext } from '../../composition';
-import { scrollCloud } from '../../elements/clouds';
-import { lotus } from '../../elements/flowers';
-import { createFullMoon, FULL_MOON_RADIUS } from '../../elements/fullMoon';
-import { glidingSwan } from '../../elements/glidingSwan';
-import { iris } from '../../elements/iris';
-import { ripple } from '../../elements/land';
-import { createLilyPad } from '../../elements/lilyPads';
-import { createMoonReflection } from '../../elements/moonReflection';
-import { mooredRowingBoat } from '../../elements/mooredRowingBoat';
-import { bulrush } from '../../elements/plants';
-import { fir, poplar } from '../../elements/trees';
+import { glidingSwan } from '../../elements/animals/glidingSwan';
+import { lotus } from '../../elements/plants/flowers';
+import { bulrush } from '../../elements/plants/foliage';
+import { iris } from '../../elements/plants/iris';
+import { createLilyPad } from '../../elements/plants/lilyPads';
+import { scrollCloud } from '../../elements/sky/clouds';
+import { createFullMoon, FULL_MOON_RADIUS } from '../../elements/sky/fullMoon';
+import { mooredRowingBoat } from '../../elements/structures/mooredRowingBoat';
+import { fir, poplar } from '../../elements/trees/smallTrees';
+import { createMoonReflection } from '../../elements/water/moonReflection';
+import { ripple } from '../../elements/water/stillWater';
 import { getOpenBounds, hasAnyArea, omitForAreas } from '../../framing';
 import { measurePath } from '../../kit/alongPath';
 import { getContourPoint } from '../../kit/contours';
@@ -62,15 +62,16 @@ const reedBed: ScenePart = {
   ],
 };
 
-function createWaterPlants({ random, density, bodyAreas, frame }: SceneContext): ScenePart[] {
+function createWaterPlants(context: SceneContext): ScenePart[] {
+  const { random, density, frame } = context;
   const lilyPad = placeElement(createLilyPad({ radius: 96, aspectRatio: 0.45 }), { y: -20 });
   const floatingPlant = placeElement(
     { ...(density > 0.5 || random.getBoolean() ? floatingLotus : lilyPad), isOptional: true },
     { x: 640, y: 950 },
   );
   const bankPlant = random.getBoolean(0.6) ? reedBed : placeElement(iris, { x: -116, y: 70, scale: 0.92 });
-  // The sprigs of the hands rise from the same corner.
-  return bodyAreas.includes('hands')
+  // The ornaments of the hands rise from the same corner.
+  return hasAnyArea(context, 'hands')
     ? [floatingPlant]
     : [floatingPlant, placeElement(bankPlant, { x: frame.right, y: frame.bottom })];
 }

@@ -3,15 +3,15 @@ import { without } from 'es-toolkit';
 import type { Point } from '../../../../types/geometry';
 import { RADIANS_PER_DEGREE } from '../../../geometry/point';
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
-import { logCabin } from '../../elements/logCabin';
-import { crocus, primrose } from '../../elements/meadowFlowers';
-import { MOON_PHASES } from '../../elements/moonPhases';
-import { grassTuft, seedHeads } from '../../elements/plants';
-import { createRidgeTent, TENT_DOOR_X } from '../../elements/ridgeTent';
-import { speck, twinkle } from '../../elements/stars';
-import { featheredPoplar, tieredFir } from '../../elements/tallTrees';
+import { grassTuft, seedHeads } from '../../elements/plants/foliage';
+import { crocus, primrose } from '../../elements/plants/meadowFlowers';
+import { MOON_PHASES } from '../../elements/sky/moonPhases';
+import { speck, twinkle } from '../../elements/sky/stars';
+import { logCabin } from '../../elements/structures/logCabin';
+import { createRidgeTent, TENT_DOOR_X } from '../../elements/structures/ridgeTent';
+import { featheredPoplar, tieredFir } from '../../elements/trees/tallTrees';
 import { PAGE_CENTRE } from '../../engine/page';
-import { getOpenBounds } from '../../framing';
+import { getOpenBounds, hasAnyArea, omitForAreas } from '../../framing';
 import { closeBelow, createContour } from '../../kit/contours';
 import { createDividers, getRadialPlacements } from '../../kit/patterns';
 import { createCircle, UP_ANGLE } from '../../kit/shapes';
@@ -65,7 +65,7 @@ function createMeadow(context: SceneContext, door: Point): SceneElement {
     accessibilityLabel: 'Meadow',
     paletteSlot: 'leaf',
     pathData: closeBelow(createContour(context, { y: door.y - 80, amplitude: 10 })),
-    parts: context.bodyAreas.includes('stomach') ? [] : [placeElement(footpath, door)],
+    parts: omitForAreas(context, ['stomach'], [placeElement(footpath, door)]),
     scatters: [
       {
         elements: [crocus, placeElement(primrose, { scale: 0.8 })],
@@ -78,9 +78,10 @@ function createMeadow(context: SceneContext, door: Point): SceneElement {
   };
 }
 
-/** The trees stand where the sprigs of the hands would, and a border would leave slivers of them. */
-function createFlankingTrees({ random, bodyAreas }: SceneContext, groundY: number): ScenePart[] {
-  if (bodyAreas.includes('hands') || bodyAreas.includes('whole_body')) {
+/** The trees stand where the ornaments of the hands would, and a border would leave slivers of them. */
+function createFlankingTrees(context: SceneContext, groundY: number): ScenePart[] {
+  const { random } = context;
+  if (hasAnyArea(context, 'hands', 'whole_body')) {
     return [];
   }
   const tree = random.pickItem([tieredFir, featheredPoplar]);
@@ -95,10 +96,10 @@ export const moonPhaseCamp: Composition = {
   motifs: REST_MOTIFS,
   createLayout: (context) => {
     const { random, density, frame, bodyAreas } = context;
-    // The sprigs of the hands cross only the empty ends of a wide arc.
+    // The ornaments of the hands cross only the empty ends of a wide arc.
     const limitingAreas = bodyAreas.length === 1 ? without(bodyAreas, 'hands') : bodyAreas;
     const sky = getOpenSky({ ...context, bodyAreas: limitingAreas }, { maxRadius: 430 });
-    const isWeatherInsideArc = sky.radius > ARC_RADIUS && !bodyAreas.includes('head');
+    const isWeatherInsideArc = sky.radius > ARC_RADIUS && !hasAnyArea(context, 'head');
     const ground = {
       x: (sky.x + PAGE_CENTRE) / 2,
       y: Math.min(frame.bottom - 130, getOpenBounds(context).bottom - 40),

@@ -3,11 +3,11 @@ import { clamp } from 'es-toolkit';
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import type { Placement } from '../../../geometry/transform';
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
-import { FULL_MOON_RADIUS, plainFullMoon } from '../../elements/fullMoon';
-import { bayLeaf, oakLeaf, roundLeaf, willowLeaf } from '../../elements/leaves';
-import { createPerchedOwl } from '../../elements/owls';
-import { createSprig } from '../../elements/plants';
-import { getOpenBounds } from '../../framing';
+import { createPerchedOwl } from '../../elements/animals/owls';
+import { createSprig } from '../../elements/plants/foliage';
+import { bayLeaf, oakLeaf, roundLeaf, willowLeaf } from '../../elements/plants/leaves';
+import { FULL_MOON_RADIUS, plainFullMoon } from '../../elements/sky/fullMoon';
+import { getOpenBounds, hasAnyArea, omitForAreas } from '../../framing';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
 
 import { createCopse, createHillRange } from './hills';
@@ -38,7 +38,7 @@ const bough: SceneElement = {
   detailPathData: 'M-520 280Q-430 232 -360 226M-300 222C-230 222 -190 208 -130 202',
 };
 
-function createLeafyBough({ bodyAreas }: SceneContext, leaf: SceneElement): ScenePart {
+function createLeafyBough(context: SceneContext, leaf: SceneElement): ScenePart {
   const placeLeaves = (...placements: Placement[]) =>
     placements.map((placement) => placeElement(leaf, { ...placement, scale: LEAF_SCALE }));
   const uprightTwig = {
@@ -59,11 +59,11 @@ function createLeafyBough({ bodyAreas }: SceneContext, leaf: SceneElement): Scen
     { x: 262, y: 190, rotation: 122 },
   );
 
-  // The sprigs of the hands would tangle with all the leaves, and the halo with the upright twig.
-  if (bodyAreas.includes('hands')) {
+  // The ornaments of the hands would tangle with all the leaves, and the halo with the upright twig.
+  if (hasAnyArea(context, 'hands')) {
     return bough;
   }
-  return { parts: [...(bodyAreas.includes('chest') ? [] : [uprightTwig]), hangingTwig, ...tipLeaves, bough] };
+  return { parts: [...omitForAreas(context, ['chest'], [uprightTwig]), hangingTwig, ...tipLeaves, bough] };
 }
 
 /** Hangs into the top right corner, and leaves the left one to the weather. */

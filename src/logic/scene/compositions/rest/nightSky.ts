@@ -1,6 +1,6 @@
 import { getCountForDensity, type SceneContext } from '../../composition';
-import { constellation } from '../../elements/constellation';
-import { compassStar, sparkle, speck, star, twinkle } from '../../elements/stars';
+import { compassStar, constellation, sparkle, speck, star, twinkle } from '../../elements/sky/stars';
+import { hasAnyArea } from '../../framing';
 import { createDashes, getPointsAlong } from '../../kit/alongPath';
 import { repeatPath } from '../../kit/paths';
 import { createDots, getRadialPlacements } from '../../kit/patterns';
@@ -28,13 +28,14 @@ function createRingedGlow(moon: Disc): ScenePart {
 
 // A glow is drawn in thin lines, which leave the sky in one region. The halo takes its place.
 
-export function createCrescentGlow({ random, bodyAreas }: SceneContext, moon: Disc): ScenePart[] {
-  return bodyAreas.includes('chest') ? [] : [random.pickItem([createRayedGlow, createRingedGlow])(moon)];
+export function createCrescentGlow(context: SceneContext, moon: Disc): ScenePart[] {
+  const { random } = context;
+  return hasAnyArea(context, 'chest') ? [] : [random.pickItem([createRayedGlow, createRingedGlow])(moon)];
 }
 
 /** Never has rays, with which a full moon would pass for the sun. */
-export function createFullMoonGlow({ bodyAreas }: SceneContext, moon: Disc): ScenePart[] {
-  return bodyAreas.includes('chest') ? [] : [createRingedGlow(moon)];
+export function createFullMoonGlow(context: SceneContext, moon: Disc): ScenePart[] {
+  return hasAnyArea(context, 'chest') ? [] : [createRingedGlow(moon)];
 }
 
 /** Stars and weather fill the room that `parts` leave. */

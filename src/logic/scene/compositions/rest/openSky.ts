@@ -14,7 +14,7 @@ interface DiscLimits {
   groundDepth?: number;
 }
 
-const CROWDED_SCALE = 0.9;
+const ENCLOSED_SCALE = 0.9;
 /** Leaves room for the glow around a moon. */
 const DISC_BOUNDS = expandBounds(ROUND_SUBJECT.bounds, 12);
 /** Just over the gap between the subject's circle and the petals of the halo. */
@@ -35,12 +35,13 @@ export function getOpenSky(context: SceneContext, { maxRadius, groundDepth }: Di
 }
 
 /** Returns the open sky `disc`, enlarged to meet the petals if the page has a halo. */
-export function expandToHalo({ bodyAreas }: SceneContext, disc: Disc): Disc {
-  return bodyAreas.includes('chest') ? { ...disc, radius: disc.radius + HALO_OVERLAP } : disc;
+export function expandToHalo(context: SceneContext, disc: Disc): Disc {
+  return hasAnyArea(context, 'chest') ? { ...disc, radius: disc.radius + HALO_OVERLAP } : disc;
 }
 
 /** Returns the scale of a subject about 600 wide, which must shrink where ornaments close in on it. */
-export function getForegroundScale({ bodyAreas }: SceneContext): number {
-  const isCrowded = bodyAreas.length > 1 || bodyAreas.includes('hands') || bodyAreas.includes('whole_body');
-  return isCrowded ? CROWDED_SCALE : 1;
+export function getForegroundScale(context: SceneContext): number {
+  const { bodyAreas } = context;
+  const isEnclosed = bodyAreas.length > 1 || hasAnyArea(context, 'hands', 'whole_body');
+  return isEnclosed ? ENCLOSED_SCALE : 1;
 }

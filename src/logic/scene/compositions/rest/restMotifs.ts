@@ -1,8 +1,8 @@
 import type { MotifSet } from '../../composition';
-import { camellia, dahlia, daisy, wildRose } from '../../elements/flowers';
-import { bayLeaf, feather, roundLeaf, willowLeaf } from '../../elements/leaves';
-import { lunaMoth } from '../../elements/lunaMoth';
-import { compassStar, smallCrescent, star } from '../../elements/stars';
+import { lunaMoth } from '../../elements/charms/lunaMoth';
+import { camellia, dahlia, daisy, wildRose } from '../../elements/plants/flowers';
+import { bayLeaf, feather, roundLeaf, willowLeaf } from '../../elements/plants/leaves';
+import { compassStar, smallCrescent, star } from '../../elements/sky/stars';
 import { EVENING_WEATHER } from '../../weather';
 
 export const REST_MOTIFS: MotifSet = {

@@ -1,8 +1,8 @@
 import { getDistance } from '../../../geometry/point';
 import type { SceneContext } from '../../composition';
-import { cottage, tower, townHouse } from '../../elements/cottages';
-import { domedTower, timberedHouse } from '../../elements/gabledHouses';
-import { fir, poplar, roundTree } from '../../elements/trees';
+import { cottage, tower, townHouse } from '../../elements/structures/cottages';
+import { domedTower, timberedHouse } from '../../elements/structures/gabledHouses';
+import { fir, poplar, roundTree } from '../../elements/trees/smallTrees';
 import { getContourPoint } from '../../kit/contours';
 import { placeElement, type PathSource, type ScenePart } from '../../sceneElement';
 

@@ -1,17 +1,17 @@
 import { inRange } from 'es-toolkit';
 
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
-import { swallow } from '../../elements/birds';
-import { createCloudBank } from '../../elements/cloudBank';
-import { scrollCloud } from '../../elements/clouds';
-import { distantPoplars } from '../../elements/distantPoplars';
-import { createOrnateBalloon, smallBalloon } from '../../elements/hotAirBalloons';
-import { createPatchworkHill } from '../../elements/patchworkFields';
-import { fitSubject, type SubjectFit } from '../../framing';
+import { swallow } from '../../elements/animals/birds';
+import { createPatchworkHill } from '../../elements/land/patchworkFields';
+import { createCloudBank } from '../../elements/sky/cloudBank';
+import { scrollCloud } from '../../elements/sky/clouds';
+import { createOrnateBalloon, smallBalloon } from '../../elements/structures/hotAirBalloons';
+import { distantPoplars } from '../../elements/trees/silhouettes';
+import { fitSubject, hasAnyArea, type SubjectFit } from '../../framing';
 import { createContour, getContourPoint } from '../../kit/contours';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
-import { createOpenSky } from './openSky';
+import { createOpenSky, createSwallowScatter } from './openSky';
 import { SPACE_MOTIFS } from './spaceMotifs';
 
 const BALLOON_FIT: SubjectFit = {
@@ -50,8 +50,9 @@ function createFields(context: SceneContext): ScenePart[] {
 }
 
 /** A halo leaves no room for companions beside the balloon. */
-function createCompanions({ frame, bodyAreas }: SceneContext, balloonPlacement: Focus): ScenePart[] {
-  if (bodyAreas.includes('chest')) {
+function createCompanions(context: SceneContext, balloonPlacement: Focus): ScenePart[] {
+  const { frame } = context;
+  if (hasAnyArea(context, 'chest')) {
     return [];
   }
   return COMPANIONS.filter(({ x }) =>
@@ -73,16 +74,12 @@ export const balloonOverFields: Composition = {
     const placement = fitSubject(context, BALLOON_FIT);
     const clouds = { random, billowWidth: 92 };
     return {
-      background: createOpenSky(
-        {
-          elements: [swallow],
-          count: getCountForDensity(density, 1, 3),
-          minScale: 0.72,
-          maxScale: 0.85,
-          maxRotation: 20,
-        },
-        { elements: [smallBalloon], count: getCountForDensity(density, 0, 3), minScale: 0.85, maxScale: 1.1 },
-      ),
+      background: createOpenSky(createSwallowScatter(density), {
+        elements: [smallBalloon],
+        count: getCountForDensity(density, 0, 3),
+        minScale: 0.85,
+        maxScale: 1.1,
+      }),
       backdrop: [
         createCloudBank('M-50 690C100 690 260 760 380 900', clouds),
         createCloudBank('M700 920C780 800 900 740 1050 730', clouds),

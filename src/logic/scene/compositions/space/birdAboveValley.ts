@@ -1,7 +1,7 @@
 import { getCountForDensity, type Composition } from '../../composition';
-import { createBlossomBough, fallingPetal } from '../../elements/blossomBough';
-import { createLongTailedBird } from '../../elements/longTailedBird';
-import { createRiverValley } from '../../elements/riverValley';
+import { createLongTailedBird } from '../../elements/animals/longTailedBird';
+import { createRiverValley } from '../../elements/land/riverValley';
+import { createBlossomBough, fallingPetal } from '../../elements/trees/blossomBough';
 import { fitSubject, type SubjectFit } from '../../framing';
 import { placeElement } from '../../sceneElement';
 

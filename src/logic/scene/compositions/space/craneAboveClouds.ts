@@ -1,12 +1,11 @@
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
-import { createCloudBank } from '../../elements/cloudBank';
-import { scrollCloud } from '../../elements/clouds';
-import { createFlyingCrane } from '../../elements/flyingCrane';
-import { mountain } from '../../elements/land';
-import { pineBough } from '../../elements/pineBough';
-import { snowyPeak } from '../../elements/snowyPeak';
-import { fitSubject, type SubjectFit } from '../../framing';
+import { createFlyingCrane } from '../../elements/animals/flyingCrane';
+import { mountain, snowyPeak } from '../../elements/land/landforms';
+import { createCloudBank } from '../../elements/sky/cloudBank';
+import { scrollCloud } from '../../elements/sky/clouds';
+import { pineBough } from '../../elements/trees/pineBough';
+import { fitSubject, hasAnyArea, type SubjectFit } from '../../framing';
 import { createDots, getRadialPlacements } from '../../kit/patterns';
 import { createArc, createCircle } from '../../kit/shapes';
 import { placeElement, type SceneElement, type ScenePart } from '../../sceneElement';
@@ -52,9 +51,9 @@ function createCloudBanks({ random, frame }: SceneContext): ScenePart {
   return placeElement({ parts }, { y: frame.bottom - PAGE_SIZE });
 }
 
-/** The sprigs and the border both occupy the corner, so either replaces the pine. */
-function createCornerPine({ bodyAreas }: SceneContext): ScenePart[] {
-  const isCornerOccupied = bodyAreas.includes('hands') || bodyAreas.includes('whole_body');
+/** The side ornaments and the border both occupy the corner, so either replaces the pine. */
+function createCornerPine(context: SceneContext): ScenePart[] {
+  const isCornerOccupied = hasAnyArea(context, 'hands', 'whole_body');
   return isCornerOccupied ? [] : [placeElement({ ...pineBough, minDensity: 0.2 }, { x: 950, y: 940 })];
 }
 
@@ -79,7 +78,7 @@ export const craneAboveClouds: Composition = {
   motifs: SPACE_MOTIFS,
   haloScale: 1.28,
   createLayout: (context) => {
-    const { random, density, bodyAreas } = context;
+    const { random, density } = context;
     const placement = fitSubject(context, CRANE_FIT);
     return {
       background: createOpenSky({
@@ -89,7 +88,7 @@ export const craneAboveClouds: Composition = {
         maxScale: 0.9,
         canLeavePage: true,
       }),
-      backdrop: bodyAreas.includes('chest') ? [] : [placeElement(createSunBehindCloud(context), placement)],
+      backdrop: hasAnyArea(context, 'chest') ? [] : [placeElement(createSunBehindCloud(context), placement)],
       scenery: [createMountains(context, placement), ...createCornerPine(context), createCloudBanks(context)],
       foreground: [placeElement({ ...createFlyingCrane(random), isSubject: true }, placement)],
     };

@@ -1,17 +1,16 @@
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import { getDistance } from '../../../geometry/point';
 import { getCountForDensity, type Composition, type Focus, type SceneContext } from '../../composition';
-import { createOpenBirdcage } from '../../elements/birdcage';
-import { swallow } from '../../elements/birds';
-import { createCloudBank } from '../../elements/cloudBank';
-import { createFlyingDove } from '../../elements/flyingDove';
-import { bayLeaf, heartLeaf, willowLeaf } from '../../elements/leaves';
-import { createSprig } from '../../elements/plants';
-import { createTiledParapet } from '../../elements/tiledParapet';
-import { fitSubject, omitForAreas, type SubjectFit } from '../../framing';
+import { createFlyingDove } from '../../elements/animals/flyingDove';
+import { createSprig } from '../../elements/plants/foliage';
+import { bayLeaf, heartLeaf, willowLeaf } from '../../elements/plants/leaves';
+import { createCloudBank } from '../../elements/sky/cloudBank';
+import { createOpenBirdcage } from '../../elements/structures/birdcage';
+import { createTiledParapet } from '../../elements/structures/tiledParapet';
+import { fitSubject, hasAnyArea, omitForAreas, type SubjectFit } from '../../framing';
 import { placeElement, type ScenePart } from '../../sceneElement';
 
-import { createOpenSky } from './openSky';
+import { createOpenSky, createSwallowScatter } from './openSky';
 import { SPACE_MOTIFS } from './spaceMotifs';
 
 /** Includes the room that the cage needs, below and to the left. */
@@ -31,10 +30,11 @@ const CAGE_HALF_HEIGHT = 206;
 /** Below this distance the dove would hide the cage, which is then omitted. */
 const MIN_DOVE_DISTANCE = 375;
 
-function getCagePlacement({ frame, bodyAreas }: SceneContext): Focus {
-  const isCrowded = bodyAreas.length > 1 || !['stomach', 'head'].includes(bodyAreas[0]);
-  const scale = isCrowded ? 0.92 : 1.08;
-  const margin = bodyAreas.includes('hands') || bodyAreas.includes('not_sure') ? 200 : 56;
+function getCagePlacement(context: SceneContext): Focus {
+  const { frame, bodyAreas } = context;
+  const isEnclosed = bodyAreas.length > 1 || !hasAnyArea(context, 'stomach', 'head');
+  const scale = isEnclosed ? 0.92 : 1.08;
+  const margin = hasAnyArea(context, 'hands', 'not_sure') ? 200 : 56;
   return {
     x: frame.left + margin + CAGE_HALF_WIDTH * scale,
     y: frame.bottom - PARAPET_HEIGHT - CAGE_HALF_HEIGHT * scale,
@@ -71,13 +71,7 @@ export const openBirdcage: Composition = {
     const hasCage = getDistance(cagePlacement, dovePlacement) >= MIN_DOVE_DISTANCE;
     const dove = placeElement({ ...createFlyingDove(random), isSubject: true }, { rotation: random.getNumber(0, 10) });
     return {
-      background: createOpenSky({
-        elements: [swallow],
-        count: getCountForDensity(density, 1, 3),
-        minScale: 0.72,
-        maxScale: 0.85,
-        maxRotation: 20,
-      }),
+      background: createOpenSky(createSwallowScatter(density)),
       backdrop: [
         createFarClouds(context),
         ...omitForAreas(context, ['chest', 'not_sure'], [createHangingVine(context)]),

@@ -1,4 +1,5 @@
-import { distantBird } from '../../elements/birds';
+import { getCountForDensity } from '../../composition';
+import { distantBird, swallow } from '../../elements/animals/birds';
 import { placeElement, type Scatter, type SceneElement } from '../../sceneElement';
 
 const distantFlock: SceneElement = {
@@ -17,5 +18,15 @@ export function createOpenSky(...companions: Scatter[]): SceneElement {
     paletteSlot: 'sky',
     hasWeather: true,
     scatters: [...companions, { elements: [distantFlock, distantBird], count: 3, maxRotation: 12 }],
+  };
+}
+
+export function createSwallowScatter(density: number): Scatter {
+  return {
+    elements: [swallow],
+    count: getCountForDensity(density, 1, 3),
+    minScale: 0.72,
+    maxScale: 0.85,
+    maxRotation: 20,
   };
 }

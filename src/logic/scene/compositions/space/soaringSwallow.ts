@@ -1,10 +1,10 @@
 import { PAGE_SIZE } from '../../../../types/lineArt';
 import { getCountForDensity, type Composition, type SceneContext } from '../../composition';
-import { swallow } from '../../elements/birds';
-import { createCloudBank } from '../../elements/cloudBank';
-import { createFolkSwallow } from '../../elements/folkSwallow';
-import { mountain } from '../../elements/land';
-import { createScallopedSea } from '../../elements/scallopedSea';
+import { swallow } from '../../elements/animals/birds';
+import { createFolkSwallow } from '../../elements/animals/folkSwallow';
+import { mountain } from '../../elements/land/landforms';
+import { createCloudBank } from '../../elements/sky/cloudBank';
+import { createScallopedSea } from '../../elements/water/scallopedSea';
 import { fitSubject, omitForAreas, type SubjectFit } from '../../framing';
 import { createDividers, createPetalDividers } from '../../kit/patterns';
 import { createCircle, createRosette } from '../../kit/shapes';

@@ -1,8 +1,8 @@
 import type { MotifSet } from '../../composition';
-import { camellia, daisy, wildRose } from '../../elements/flowers';
-import { smallBalloon } from '../../elements/hotAirBalloons';
-import { bayLeaf, feather, willowLeaf } from '../../elements/leaves';
-import { birdCharm, cloudCharm } from '../../elements/skyCharms';
+import { birdCharm, cloudCharm } from '../../elements/charms/skyCharms';
+import { camellia, daisy, wildRose } from '../../elements/plants/flowers';
+import { bayLeaf, feather, willowLeaf } from '../../elements/plants/leaves';
+import { smallBalloon } from '../../elements/structures/hotAirBalloons';
 
 export const SPACE_MOTIFS: MotifSet = {
   charms: [birdCharm, cloudCharm, smallBalloon],
