@@ -1,72 +1,79 @@
-import { remove } from 'es-toolkit';
-import sharp from 'sharp';
+import { range, sumBy } from 'es-toolkit';
 
-import { pageStrokeWidths } from '../src/theme/tokens';
-import { PAGE_SIZE, type LineArt, type Region } from '../src/types/lineArt';
+import { flattenPathData } from '../src/logic/geometry/pathData';
+import { getAngle } from '../src/logic/geometry/point';
+import { getPolylineLength, type Polyline } from '../src/logic/geometry/polygon';
+import { createTransform } from '../src/logic/geometry/transform';
+import type { LineArt } from '../src/types/lineArt';
 
-/** A pixel that is less than half covered by ink counts as paper. */
-const MIN_INK_ALPHA = 128;
-/** In pixels, one to a page unit. Smaller specks of paper, as in the tip of a wedge, do not read as cells. */
+import {
+  findInscribedDisc,
+  findPaperCells,
+  inkPixel,
+  isInked,
+  rasteriseInk,
+  type InkRaster,
+  type PaperCell,
+} from './inkRaster';
+
+/** In square page units. Smaller specks of paper, as in the tip of a wedge, do not read as cells. */
 const MIN_CELL_AREA = 30;
+/** In page units. A patch of paper with room for this disc invites a tap. */
+const COLOURABLE_RADIUS = 13;
+/** A reader overlooks a gap at the end of a line up to this many page units and this fraction of the line's length. */
+const MAX_OVERLOOKED_GAP = 13;
+const MAX_OVERLOOKED_GAP_FRACTION = 0.33;
+/** Points just off the ink of a detail line that ends at the origin, pointing right. */
+const POINTS_AROUND_CAP = range(-4, 3)
+  .flatMap((x) => [
+    { x, y: -2.7 },
+    { x, y: 2.7 },
+  ])
+  .concat({ x: 3, y: 0 });
+const CAP_LENGTH = 3;
 
-function rasteriseInk({ regions, detailPathD, solidPathD }: LineArt): Promise<Uint8Array> {
-  const svgText = `<svg xmlns="http://www.w3.org/2000/svg" width="${PAGE_SIZE}" height="${PAGE_SIZE}">
-    <g fill="none" stroke="black" stroke-linecap="round" stroke-linejoin="round">
-      <path d="${regions.map(({ pathD }) => pathD).join('')}" stroke-width="${pageStrokeWidths.outline}"/>
-      <path d="${detailPathD}" stroke-width="${pageStrokeWidths.detail}"/>
-    </g>
-    <path d="${solidPathD}" fill-rule="evenodd"/>
-  </svg>`;
-  return sharp(Buffer.from(svgText)).extractChannel('alpha').raw().toBuffer();
+/** Continues `line` backwards from its first point, if it meets ink across a gap that a reader would overlook. */
+function bridgeGap(line: Polyline, raster: InkRaster, bridgedRaster: InkRaster): void {
+  const placeAtEnd = createTransform({ ...line[0], rotation: getAngle(line[1], line[0]) });
+  const isJoined = POINTS_AROUND_CAP.some((point) => isInked(raster, placeAtEnd(point)));
+  const maxGap = Math.min(MAX_OVERLOOKED_GAP, MAX_OVERLOOKED_GAP_FRACTION * getPolylineLength(line));
+  const points = range(Math.floor(maxGap) + 1).map((x) => placeAtEnd({ x, y: 0 }));
+  const inkIndex = points.findIndex((point, distance) => distance >= CAP_LENGTH && isInked(raster, point));
+  if (!isJoined && inkIndex >= 0) {
+    points.slice(0, inkIndex).forEach((point) => inkPixel(bridgedRaster, point));
+  }
 }
 
-/** Inks the patch of paper around `startIndex` and returns its area. */
-function floodPaper(alphas: Uint8Array, startIndex: number): number {
-  const rowLength = PAGE_SIZE;
-  const pendingIndices = [startIndex];
-  let area = 0;
-  // The edge of the page is inked, so no run leaves the image or wraps to another row.
-  for (let index = pendingIndices.pop(); index !== undefined; index = pendingIndices.pop()) {
-    while (alphas[index] < MIN_INK_ALPHA && alphas[index - 1] < MIN_INK_ALPHA) {
-      index--;
-    }
-    for (const runStart = index; alphas[index] < MIN_INK_ALPHA; index++) {
-      alphas[index] = MIN_INK_ALPHA;
-      area++;
-      for (let neighbour = index - rowLength; neighbour <= index + rowLength; neighbour += 2 * rowLength) {
-        if (alphas[neighbour] < MIN_INK_ALPHA && (index === runStart || alphas[neighbour - 1] >= MIN_INK_ALPHA)) {
-          pendingIndices.push(neighbour);
-        }
-      }
-    }
-  }
-  return area;
+function describeClosedCell({ runs, labelCount }: PaperCell): string[] {
+  const area = sumBy(runs, ({ length }) => length);
+  return area >= MIN_CELL_AREA && labelCount !== 1
+    ? [`cell of area ${area} at ${runs[0].x},${runs[0].y} holds ${labelCount} label points`]
+    : [];
 }
 
-function describeFalseCells(alphas: Uint8Array, regions: Region[]): string[] {
-  const isLabelInked = ({ labelPoint }: Region) =>
-    alphas[Math.floor(labelPoint.y) * PAGE_SIZE + Math.floor(labelPoint.x)] >= MIN_INK_ALPHA;
-  const unseenRegions = [...regions];
-  const descriptions = remove(unseenRegions, isLabelInked).map(({ name }) => `labelPoint of ${name} is under ink`);
-
-  for (let index = 0; index < alphas.length; index++) {
-    if (alphas[index] < MIN_INK_ALPHA) {
-      const area = floodPaper(alphas, index);
-      const regionCount = remove(unseenRegions, isLabelInked).length;
-      if (area >= MIN_CELL_AREA && regionCount !== 1) {
-        descriptions.push(
-          `cell of area ${area} at ${index % PAGE_SIZE},${Math.floor(index / PAGE_SIZE)} holds ${regionCount} label points`,
-        );
-      }
-    }
-  }
-  return descriptions;
+function describeNearlyClosedCell(cell: PaperCell): string[] {
+  const centre = cell.labelCount === 0 && findInscribedDisc(cell, COLOURABLE_RADIUS);
+  return centre ? [`detail lines nearly close a cell at ${centre.x},${centre.y}`] : [];
 }
 
 /**
  * Draws the page and flood-fills its paper, independently of the geometry that made it. Describes each closed cell
- * that does not hold the label point of exactly one region.
+ * that does not hold the label point of exactly one region or, if there is none, each cell that only looks closed.
  */
 export async function findFalseCells(lineArt: LineArt): Promise<string[]> {
-  return describeFalseCells(await rasteriseInk(lineArt), lineArt.regions);
+  const raster = await rasteriseInk(lineArt);
+  const labelPoints = lineArt.regions.map(({ labelPoint }) => labelPoint);
+  const descriptions = lineArt.regions
+    .filter(({ labelPoint }) => isInked(raster, labelPoint))
+    .map(({ name }) => `labelPoint of ${name} is under ink`)
+    .concat(findPaperCells(raster, labelPoints).flatMap(describeClosedCell));
+  if (descriptions.length > 0) {
+    return descriptions;
+  }
+
+  const bridgedRaster = raster.slice();
+  flattenPathData(lineArt.detailPathD)
+    .flatMap((line) => [line, [...line].reverse()])
+    .forEach((line) => bridgeGap(line, raster, bridgedRaster));
+  return findPaperCells(bridgedRaster, labelPoints).flatMap(describeNearlyClosedCell);
 }

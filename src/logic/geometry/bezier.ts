@@ -5,6 +5,9 @@ import { interpolatePoint } from './point';
 /** The start, control points and end of a line (2 points), a quadratic curve (3) or a cubic curve (4). */
 export type Bezier = Point[];
 
+/** Without it, rounding error can give the two regions along one curve different chords. */
+const CHORD_COUNT_EPSILON = 1e-6;
+
 /** Returns the point of `curve` at `time`, which runs from 0 to 1. */
 export function getBezierPoint(curve: Bezier, time: number): Point {
   if (curve.length === 2) {
@@ -37,7 +40,8 @@ export function getChordCount(curve: Bezier, tolerance: number): number {
     maxSecondDifference = Math.max(maxSecondDifference, Math.hypot(differenceX, differenceY));
   }
   const degree = curve.length - 1;
-  return Math.max(1, Math.ceil(Math.sqrt((degree * (degree - 1) * maxSecondDifference) / (8 * tolerance))));
+  const exactCount = Math.sqrt((degree * (degree - 1) * maxSecondDifference) / (8 * tolerance));
+  return Math.max(1, Math.ceil(exactCount - CHORD_COUNT_EPSILON));
 }
 
 /** Returns the section of `curve` from `startTime` to `endTime` as a curve of the same degree. */

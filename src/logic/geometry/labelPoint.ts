@@ -2,7 +2,7 @@ import polylabel from 'polylabel';
 
 import type { Point } from '../../types/geometry';
 
-import { doBoundsOverlap, getBounds, type Polygon, type Polyline, type Ring } from './polygon';
+import { convertPolylineToRing, doBoundsOverlap, getBounds, type Polygon, type Polyline, type Ring } from './polygon';
 
 export interface Label {
   labelPoint: Point;
@@ -24,10 +24,7 @@ export function findLabel(
   { detailLines = [], solidMarks = [], precision = 1 }: LabelOptions = {},
 ): Label {
   const bounds = getBounds(polygon[0]);
-  // A line traced out and back is a hole with no area: it limits the radius and excludes no point.
-  const lineRings = detailLines
-    .filter((line) => doBoundsOverlap(bounds, getBounds(line)))
-    .map((line) => line.concat(line.slice(1, -1).reverse()));
+  const lineRings = detailLines.filter((line) => doBoundsOverlap(bounds, getBounds(line))).map(convertPolylineToRing);
   const rings = polygon.concat(solidMarks, lineRings).map((ring) => ring.map(({ x, y }) => [x, y]));
   const pole = polylabel(rings, precision);
   return { labelPoint: { x: pole[0], y: pole[1] }, inscribedRadius: pole.distance };

@@ -90,6 +90,11 @@ export function convertRingToPolyline(ring: Ring): Polyline {
   return ring.concat(ring[0]);
 }
 
+/** Traces `polyline` out and back. As a hole, the ring has no area: it limits distances and excludes no point. */
+export function convertPolylineToRing(polyline: Polyline): Ring {
+  return polyline.concat(polyline.slice(1, -1).reverse());
+}
+
 export function getDistanceToRing(point: Point, ring: Ring): number {
   return getDistanceToPolyline(point, convertRingToPolyline(ring));
 }

@@ -1,5 +1,7 @@
 import type { Point } from '../../types/geometry';
 
+import { getDistanceToSegment } from './point';
+
 export interface Segment {
   start: Point;
   end: Point;
@@ -18,4 +20,13 @@ export function findCrossingFraction(segment: Segment, other: Segment): number |
     return null;
   }
   return startSide / (startSide - endSide);
+}
+
+/** Returns Infinity for no segments. */
+export function getDistanceToSegments(point: Point, segments: Segment[]): number {
+  let minDistance = Infinity;
+  for (let index = 0; index < segments.length; index++) {
+    minDistance = Math.min(minDistance, getDistanceToSegment(point, segments[index].start, segments[index].end));
+  }
+  return minDistance;
 }

@@ -1,11 +1,17 @@
-import { maxBy } from 'es-toolkit';
-
 import type { Subpath } from '../../geometry/pathData';
 import { getDistance, interpolatePoint } from '../../geometry/point';
+import type { Polygon } from '../../geometry/polygon';
+import { getDistanceToSegments } from '../../geometry/segment';
 
-import { transferCell, type CellMap } from './cells';
+import { transferCell, type Cell, type CellMap } from './cells';
 import { traceCell } from './regionShapes';
+import { SEARCH_RADIUS } from './SegmentGrid';
 import type { Edge, StrokeGraph } from './StrokeGraph';
+
+export interface InkShape {
+  polygon: Polygon;
+  subpaths: Subpath[];
+}
 
 /** In page units. Narrow enough for the round ends of the outline on both sides to cover it. */
 const OPENING_WIDTH = 2;
@@ -20,24 +26,41 @@ function openEdge(edge: Edge, graph: StrokeGraph): Edge[] {
   return [firstVertex, secondVertex].flatMap(({ edges }) => [edges[0], edges[0].twin]);
 }
 
-/** Makes each ink cell part of a neighbouring region, because regions must cover the page. Returns the ink's outlines. */
-export function absorbInkCells(graph: StrokeGraph, cellMap: CellMap): Subpath[] {
-  const pendingCells = cellMap.cells.filter(({ isInk }) => isInk);
-  const inkSubpaths = pendingCells.flatMap((cell) => traceCell(cell).subpaths);
+/** Returns the distance from the middle of `edge` to the nearest other edge, which could block an opening there. */
+function measureOpeningClearance(edge: Edge, graph: StrokeGraph): number {
+  const midpoint = interpolatePoint(edge.start, edge.end, 0.5);
+  const otherEdges = graph.grid.findNearPoint(midpoint).filter((other) => other !== edge && other !== edge.twin);
+  return Math.min(SEARCH_RADIUS, getDistanceToSegments(midpoint, otherEdges));
+}
 
-  // A cell amid other ink has no region beside it until that ink has been absorbed, so it may take several passes.
-  for (let passCount = pendingCells.length; passCount > 0; passCount--) {
-    for (const cell of pendingCells.splice(0)) {
-      const sharedEdges = cell.edges.filter(({ twin }) => cellMap.cellsByEdge.get(twin)?.label);
-      const edge = maxBy(sharedEdges, ({ start, end }) => getDistance(start, end));
-      const neighbour = edge && cellMap.cellsByEdge.get(edge.twin);
-      if (edge && neighbour) {
-        cell.edges.push(...openEdge(edge, graph));
-        transferCell(cell, neighbour, cellMap);
-      } else {
-        pendingCells.push(cell);
-      }
+function findNextOpening(edges: Edge[], { cellsByEdge }: CellMap): { edge: Edge; inkCell: Cell; region: Cell } | null {
+  for (const edge of edges) {
+    const inkCell = cellsByEdge.get(edge);
+    const region = inkCell?.isInk && cellsByEdge.get(edge.twin);
+    if (region && region.label) {
+      return { edge, inkCell, region };
     }
   }
-  return inkSubpaths;
+  return null;
+}
+
+/** Makes each ink cell part of a neighbouring region, because regions must cover the page. Returns the ink's shapes. */
+export function absorbInkCells(graph: StrokeGraph, cellMap: CellMap): InkShape[] {
+  const inkCells = cellMap.cells.filter(({ isInk }) => isInk);
+  const inkShapes = inkCells.map(traceCell);
+  const edgesByClearance = inkCells
+    .flatMap(({ edges }) => edges.map((edge) => ({ edge, clearance: measureOpeningClearance(edge, graph) })))
+    .sort((first, second) => second.clearance - first.clearance)
+    .map(({ edge }) => edge);
+
+  // A cell amid other ink has no region beside it until that ink has been absorbed.
+  let opening = findNextOpening(edgesByClearance, cellMap);
+  while (opening) {
+    const { edge, inkCell, region } = opening;
+    inkCell.edges.push(...openEdge(edge, graph));
+    region.inkRings.push(...inkShapes[inkCells.indexOf(inkCell)].polygon);
+    transferCell(inkCell, region, cellMap);
+    opening = findNextOpening(edgesByClearance, cellMap);
+  }
+  return inkShapes;
 }

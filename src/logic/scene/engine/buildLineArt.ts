@@ -10,7 +10,7 @@ import { joinStrokes } from './joinStrokes';
 import type { Layer } from './layer';
 import { mergeCells } from './mergeCells';
 import { placeLabels } from './placeLabels';
-import { createRegionShapes, listClosedGaps, measureSubjectBlending } from './regionShapes';
+import { assertPageIsCovered, createRegionShapes, listClosedGaps, measureSubjectBlending } from './regionShapes';
 import type { Repair } from './repair';
 import { trimDetails } from './trimDetails';
 import { findVisibleInk } from './visibleInk';
@@ -29,9 +29,15 @@ export function buildLineArt(layers: Layer[]): LineArtBuild {
   const visibleInk = findVisibleInk(layers);
   const graph = joinStrokes(visibleInk.strokes);
   const { cellMap, repairs: mergeRepairs } = mergeCells(graph, layers);
-  const inkSubpaths = absorbInkCells(graph, cellMap);
+  const inkShapes = absorbInkCells(graph, cellMap);
   const shapes = createRegionShapes(cellMap);
-  const { labels, details, marks, repairs: labelRepairs } = placeLabels(shapes, trimDetails(visibleInk, graph));
+  assertPageIsCovered(shapes);
+  const detailInk = trimDetails(
+    visibleInk,
+    graph,
+    inkShapes.map(({ polygon }) => polygon),
+  );
+  const { labels, details, marks, repairs: labelRepairs } = placeLabels(shapes, detailInk);
 
   const regions = shapes.map(({ subpaths, name }, index) => ({
     index,
@@ -44,7 +50,7 @@ export function buildLineArt(layers: Layer[]): LineArtBuild {
     lineArt: {
       regions,
       detailPathD: encodePathData(details.map(convertSectionToSubpath)),
-      solidPathD: encodePathData(inkSubpaths.concat(marks)),
+      solidPathD: encodePathData(inkShapes.flatMap(({ subpaths }) => subpaths).concat(marks)),
     },
     slotOrder: orderSlots(shapes.map(({ area, cell }) => ({ area, ...cell.layer.attributes }))),
     subjectBlending: measureSubjectBlending(shapes, cellMap),

@@ -5,6 +5,7 @@ import { findLabel, type Label } from '../../geometry/labelPoint';
 import { getAngle, getDistance, getPolarPoint, interpolatePoint } from '../../geometry/point';
 import {
   getBounds,
+  getCombinedBounds,
   getSignedArea,
   isPointInBounds,
   isPointInRing,
@@ -16,6 +17,7 @@ import {
 import { FLATTENING_TOLERANCE } from './flatPath';
 import { findTopLayer, type Layer } from './layer';
 import { MIN_INSCRIBED_RADIUS } from './page';
+import { findCornerRings } from './pageCorners';
 import { getTotalLength, type Edge, type StrokeGraph } from './StrokeGraph';
 
 /** A closed walk along edges. Along a line with the same cell on both sides, it runs out and back. */
@@ -35,6 +37,8 @@ export interface Cell {
   label: Label | null;
   /** An ink cell is filled with the outline colour. */
   isInk: boolean;
+  /** The outlines of the ink cells that this one has absorbed. */
+  inkRings: Ring[];
 }
 
 export interface CellMap {
@@ -83,11 +87,17 @@ export function estimateThickness({ area, edges }: Cell): number {
   return (2 * area) / getTotalLength(edges);
 }
 
-/** Returns null if `cell`, whose shape is `polygon`, has no room for a label. */
-export function findCellLabel(cell: Cell, polygon: Polygon): Label | null {
+/** Returns the rings that the label of a cell must keep clear of. */
+export function getLabelPolygon(loops: Loop[]): Polygon {
+  return loops.map(({ ring }) => ring).concat(findCornerRings(getCombinedBounds(loops)));
+}
+
+/** Returns null if `cell`, whose edges form `loops`, has no room for a label. */
+export function findCellLabel(cell: Cell, loops: Loop[]): Label | null {
   if (cell.isInk || cell.area < Math.PI * MIN_LABEL_RADIUS ** 2) {
     return null;
   }
+  const polygon = getLabelPolygon(loops);
   // A coarse search is several times quicker, and settles all but the borderline cells.
   const precision = Math.max(5, estimateThickness(cell) / 2);
   let label = findLabel(polygon, { precision });
@@ -134,14 +144,8 @@ function createCell(loops: Loop[], layers: Layer[], previousMap?: CellMap): Cell
 
   const layer = previousCell?.layer ?? findTopLayer(getInteriorPoint(loops[0]), layers) ?? layers[0];
   const isInk = previousCell?.isInk ?? layer.attributes.paletteSlot === 'ink';
-  const cell = { edges, area: sumBy(loops, ({ area }) => area), layer, isInk, label: null };
-  return {
-    ...cell,
-    label: findCellLabel(
-      cell,
-      loops.map(({ ring }) => ring),
-    ),
-  };
+  const cell = { edges, area: sumBy(loops, ({ area }) => area), layer, isInk, inkRings: [], label: null };
+  return { ...cell, label: findCellLabel(cell, loops) };
 }
 
 /**

@@ -1,5 +1,8 @@
+import { uniq } from 'es-toolkit';
+
 import { pageStrokeWidths } from '../../../theme/tokens';
-import { getDistance } from '../../geometry/point';
+import { getDistance, getDistanceToSegment, interpolatePoint, projectOntoSegment } from '../../geometry/point';
+import { getDistanceToSegments, type Segment } from '../../geometry/segment';
 
 import type { PathSample } from './flatPath';
 
@@ -10,6 +13,8 @@ export interface Probe {
   arcLength: number;
   /** To the edge of the nearest other ink; negative inside it. */
   inkDistance: number;
+  /** The chords of the other ink around this point. */
+  nearInk: Segment[];
 }
 
 /** In page units: the largest distance between consecutive probes. */
@@ -26,6 +31,8 @@ const MIN_LOOP_LENGTH = 12;
 const JOIN_DISTANCE = 1;
 /** The sine of the shallowest angle, about 14 degrees, at which a line can join other ink. */
 const MIN_DEPARTURE_SLOPE = 0.25;
+/** Between centre lines. It allows for a nearest point that lies between two probes, or off its chord. */
+const MAX_TOUCH_DISTANCE = (pageStrokeWidths.outline + pageStrokeWidths.detail) / 2 + 1.5;
 
 function closesLoop(probes: Probe[], index: number): boolean {
   const { sample, arcLength } = probes[index];
@@ -41,6 +48,25 @@ function closesLoop(probes: Probe[], index: number): boolean {
   return false;
 }
 
+/** Returns true if all the ink that `contact` touches is one piece there. Linking two pieces could close a cell. */
+function touchesOnePiece(contact: Probe[]): boolean {
+  const touches = uniq(contact.flatMap(({ nearInk }) => nearInk))
+    .map((segment) => {
+      const { start, end } = segment;
+      const distances = contact.map(({ sample }) => getDistanceToSegment(sample, start, end));
+      const distance = Math.min(...distances);
+      const { sample } = contact[distances.indexOf(distance)];
+      return { segment, distance, point: interpolatePoint(start, end, projectOntoSegment(sample, start, end)) };
+    })
+    .filter(({ distance }) => distance < MAX_TOUCH_DISTANCE)
+    .sort((first, second) => first.distance - second.distance);
+  const segments = touches.map(({ segment }) => segment);
+  return touches.every(
+    ({ point }, index) =>
+      index === 0 || getDistanceToSegments(point, segments.slice(0, index)) < pageStrokeWidths.outline,
+  );
+}
+
 /** Returns true if the line goes straight into other ink and straight out, as opposed to grazing it or touching twice. */
 function isCleanJoin(contact: Probe[]): boolean {
   const distances = contact.map(({ inkDistance }) => inkDistance);
@@ -53,7 +79,7 @@ function isCleanJoin(contact: Probe[]): boolean {
     const nearerProbe = contact[index < joinIndex ? index + 1 : index - 1];
     return inkDistance - nearerProbe.inkDistance > MIN_DEPARTURE_SLOPE * Math.abs(arcLength - nearerProbe.arcLength);
   };
-  return distances[joinIndex] < JOIN_DISTANCE && contact.every(isDeparting);
+  return distances[joinIndex] < JOIN_DISTANCE && contact.every(isDeparting) && touchesOnePiece(contact);
 }
 
 /**

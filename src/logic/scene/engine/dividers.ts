@@ -1,21 +1,9 @@
-import { getAngle, getDistance, getDistanceToSegment, getPolarPoint } from '../../geometry/point';
+import { getDistance } from '../../geometry/point';
 import { getPolylineLength } from '../../geometry/polygon';
-import type { Segment } from '../../geometry/segment';
 
-import { PROBE_SPACING } from './contacts';
+import type { InkGrids } from './DetailGrid';
 import { getSampleAtLength, type PathSample, type PathSection } from './flatPath';
-import type { SegmentGrid } from './SegmentGrid';
-import type { Edge } from './StrokeGraph';
-
-export interface DetailChord extends Segment {
-  /** Null for a chord of a mark. */
-  line: PathSection | null;
-}
-
-export interface InkGrids {
-  outlineGrid: SegmentGrid<Edge>;
-  detailGrid: SegmentGrid<DetailChord>;
-}
+import { castRay, extendStart, MIN_CELL_PERIMETER, TOUCH_DISTANCE } from './lineEnds';
 
 /** An end of a detail line that meets, or seems to meet, other ink. */
 export interface BlockedEnd {
@@ -41,10 +29,9 @@ const CLEARANCE_PROBE_FRACTIONS = [0.3, 0.5, 0.7];
 const MIN_DIVIDER_LENGTH = 28;
 /** In page units. Shorter lines that meet each other are a texture, such as veins or scales. */
 const MIN_LATTICE_LINE_LENGTH = 50;
-/** In page units: about the circumference of the smallest colourable cell. */
-const MIN_LOOP_LENGTH = 80;
-const LOOKAHEAD_DISTANCES = [0, 5, 10, 15, 20];
-const LOOKAHEAD_RADIUS = 4.5;
+/** In page units: how far ahead of its end another detail line blocks a line. */
+const LOOKAHEAD_LENGTH = 20;
+const MIN_TRIM_STEP = 2;
 
 /** Tests the first of `samples` against the outlines. */
 function findOutlineBlock(samples: PathSample[], length: number, { outlineGrid }: InkGrids): BlockedEnd | null {
@@ -62,7 +49,7 @@ function findOutlineBlock(samples: PathSample[], length: number, { outlineGrid }
   let minTrimLength = 0;
   let clearance = gapWidth;
   while (clearance < requiredWidth && minTrimLength < length / 2) {
-    minTrimLength += Math.max(PROBE_SPACING / 2, requiredWidth - clearance);
+    minTrimLength += Math.max(MIN_TRIM_STEP, requiredWidth - clearance);
     clearance = getClearanceAt(minTrimLength, requiredWidth);
   }
   return minTrimLength > 0 ? { gapWidth, minTrimLength } : null;
@@ -70,17 +57,12 @@ function findOutlineBlock(samples: PathSample[], length: number, { outlineGrid }
 
 /** Tests whether the first of `samples` points at another detail line. A parallel neighbour blocks nothing. */
 function findDetailBlock(samples: PathSample[], line: PathSection, { detailGrid }: InkGrids): BlockedEnd | null {
-  const direction = getAngle(samples[1], samples[0]);
-  const gapWidth = LOOKAHEAD_DISTANCES.find((distance) => {
-    const point = getPolarPoint(samples[0], direction, distance);
-    return detailGrid
-      .findNearPoint(point)
-      .some(
-        (chord) =>
-          chord.line && chord.line !== line && getDistanceToSegment(point, chord.start, chord.end) < LOOKAHEAD_RADIUS,
-      );
-  });
-  return gapWidth === undefined ? null : { gapWidth, minTrimLength: OPENING_WIDTH - gapWidth };
+  const ray = extendStart(samples, LOOKAHEAD_LENGTH);
+  const otherChords = detailGrid
+    .findNearSegment(ray, TOUCH_DISTANCE)
+    .filter((chord) => chord.line && chord.line !== line);
+  const gapWidth = castRay(ray, otherChords);
+  return gapWidth === Infinity ? null : { gapWidth, minTrimLength: OPENING_WIDTH - gapWidth };
 }
 
 /** Returns null unless `line` seems to divide its region or to enclose a cell. */
@@ -91,7 +73,7 @@ export function measureDivider(line: PathSection, grids: InkGrids): Divider | nu
   }
 
   const endDistance = getDistance(line.samples[0], line.samples[line.samples.length - 1]);
-  if (length >= MIN_LOOP_LENGTH && endDistance < OPENING_WIDTH / 2) {
+  if (length >= MIN_CELL_PERIMETER && endDistance < OPENING_WIDTH / 2) {
     const loopEnd = { gapWidth: endDistance, minTrimLength: OPENING_WIDTH / 2 };
     return { length, start: loopEnd, end: loopEnd };
   }

@@ -10,6 +10,7 @@ import {
   getDistanceToPolyline,
   getDistanceToRing,
   isPointInPolygon,
+  isPointInRing,
   type Bounds,
   type Polygon,
   type Polyline,
@@ -31,12 +32,16 @@ const SIDESTEP_ANGLES = range(0, 360, 45);
 const MAX_SIDESTEP_LENGTH = 30;
 const SEARCH_PRECISIONS = [6, 2];
 
+function getDistanceToObstacle(point: Point, { samples, isMark }: Obstacle): number {
+  return isMark && isPointInRing(point, samples) ? 0 : getDistanceToPolyline(point, samples);
+}
+
 /** Returns the distance from `point` to the nearest of `obstacles`, or `maxDistance` if that is less. */
 export function getClearance(point: Point, obstacles: Obstacle[], maxDistance: number): number {
   const reach = expandBounds(getBounds([point]), maxDistance);
   return obstacles.reduce(
-    (clearance, { bounds, samples }) =>
-      doBoundsOverlap(bounds, reach) ? Math.min(clearance, getDistanceToPolyline(point, samples)) : clearance,
+    (clearance, obstacle) =>
+      doBoundsOverlap(obstacle.bounds, reach) ? Math.min(clearance, getDistanceToObstacle(point, obstacle)) : clearance,
     maxDistance,
   );
 }

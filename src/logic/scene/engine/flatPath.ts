@@ -42,9 +42,11 @@ export function createPerturbation(): () => number {
 
 export function createFlatPath({ curves, isClosed }: Subpath, getOffset: () => number): FlatPath {
   const samples = [{ x: curves[0][0].x + getOffset(), y: curves[0][0].y + getOffset(), position: 0 }];
+  // A closed path of only two chords would coincide with itself despite the offsets.
+  const minRingChordCount = isClosed ? Math.ceil(3 / curves.length) : 1;
   curves.forEach((curve, curveIndex) => {
     const minChordCount = Math.ceil(getDistance(curve[0], curve[curve.length - 1]) / MAX_CHORD_LENGTH);
-    const chordCount = Math.max(minChordCount, getChordCount(curve, FLATTENING_TOLERANCE));
+    const chordCount = Math.max(minChordCount, minRingChordCount, getChordCount(curve, FLATTENING_TOLERANCE));
     if (!Number.isFinite(chordCount)) {
       throw new RangeError(`curve must have finite coordinates, received ${JSON.stringify(curve)}`);
     }
@@ -82,6 +84,12 @@ export function convertSectionToSubpath({ path, samples }: PathSection): Subpath
 export function sliceSection({ path, samples }: PathSection, start: PathSample, end: PathSample): PathSection {
   const innerSamples = samples.filter(({ position }) => position > start.position && position < end.position);
   return { path, samples: [start].concat(innerSamples, end) };
+}
+
+/** Returns the stretch of `section` between two distances from its start. */
+export function sliceSectionByLength(section: PathSection, startLength: number, endLength: number): PathSection {
+  const { samples } = section;
+  return sliceSection(section, getSampleAtLength(samples, startLength), getSampleAtLength(samples, endLength));
 }
 
 /** Returns the point that is `arcLength` along `samples`, or the last one if they end sooner. */

@@ -1,8 +1,8 @@
-import { uniq } from 'es-toolkit';
+import { minBy, uniq } from 'es-toolkit';
 
 import type { Point } from '../../../types/geometry';
 import { convertRingToSubpath } from '../../geometry/pathData';
-import { getDistance, interpolatePoint, projectOntoSegment } from '../../geometry/point';
+import { getDistance, getDistanceToSegment, interpolatePoint, projectOntoSegment } from '../../geometry/point';
 import { convertBoundsToRing } from '../../geometry/polygon';
 
 import { createFlatPath } from './flatPath';
@@ -46,11 +46,8 @@ function hasEdgeTowards(vertex: Vertex, target: Point): boolean {
   return false;
 }
 
-function getEndVertex(edge: Edge, fraction: number): Vertex | null {
-  if (fraction === 0) {
-    return edge.start;
-  }
-  return fraction === 1 ? edge.end : null;
+function findEndVertex({ start, end }: Edge, point: Point): Vertex | undefined {
+  return [start, end].find((vertex) => getDistance(vertex, point) < SAME_POINT_DISTANCE);
 }
 
 /**
@@ -72,13 +69,23 @@ function findGap(graph: StrokeGraph, vertex: Vertex): { edge: Edge; nearestPoint
     if (width < SAME_POINT_DISTANCE || width >= gapWidth || hasEdgeTowards(vertex, nearestPoint)) {
       continue;
     }
-    const endVertex = getEndVertex(edge, fraction);
+    const endVertex = findEndVertex(edge, nearestPoint);
     if (!endVertex || !hasEdgeTowards(endVertex, vertex)) {
       gap = { edge, nearestPoint };
       gapWidth = width;
     }
   }
   return gap;
+}
+
+/** A bridge that replaces an erased one passes exactly through the vertices of that one's crossings. */
+function findVertexOnBridge(graph: StrokeGraph, start: Vertex, end: Point): Vertex | undefined {
+  const vertices = graph.grid
+    .findNearPoint(start)
+    .flatMap((edge) => [edge.start, edge.end])
+    .filter((vertex) => getDistance(vertex, start) >= SAME_POINT_DISTANCE)
+    .filter((vertex) => getDistanceToSegment(vertex, start, end) < SAME_POINT_DISTANCE);
+  return minBy(vertices, (vertex) => getDistance(vertex, start));
 }
 
 /** Bridges each gap at `vertex`, so that what looks closed is closed. Returns true if there was one. */
@@ -89,7 +96,8 @@ function closeGaps(graph: StrokeGraph, vertex: Vertex): boolean {
   }
   const { edge, nearestPoint } = gap;
   const target =
-    [edge.start, edge.end].find((end) => getDistance(end, nearestPoint) < SAME_POINT_DISTANCE) ??
+    findVertexOnBridge(graph, vertex, nearestPoint) ??
+    findEndVertex(edge, nearestPoint) ??
     graph.splitEdge(edge, nearestPoint);
   graph.addChord(vertex, target, { stroke: null, startPosition: 0, endPosition: 1 });
   // The bridge is a line too, and may leave a gap of its own.

@@ -26,10 +26,7 @@ function mergeAcrossBorder(cell: Cell, { edges, neighbour }: Border, graph: Stro
   removeStub(graph, edges[0].start);
   neighbour.layer = cell.area > neighbour.area && !neighbour.label ? cell.layer : neighbour.layer;
   transferCell(cell, neighbour, cellMap);
-  neighbour.label ??= findCellLabel(
-    neighbour,
-    traceLoops(neighbour.edges).map(({ ring }) => ring),
-  );
+  neighbour.label ??= findCellLabel(neighbour, traceLoops(neighbour.edges));
 }
 
 function isSliver({ label, isInk, edges }: Cell): boolean {

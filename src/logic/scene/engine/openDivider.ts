@@ -3,8 +3,9 @@ import { range } from 'es-toolkit';
 import { getAngle, getDistance } from '../../geometry/point';
 import type { Polyline } from '../../geometry/polygon';
 
-import { measureDivider, OPENING_WIDTH, type BlockedEnd, type Divider, type InkGrids } from './dividers';
-import { getSampleAtLength, sliceSection, type PathSection } from './flatPath';
+import type { InkGrids } from './DetailGrid';
+import { measureDivider, OPENING_WIDTH, type BlockedEnd, type Divider } from './dividers';
+import { sliceSectionByLength, type PathSection } from './flatPath';
 
 /** A hatch stroke stops short of the far side by this fraction of its length, up to `MAX_HATCH_GAP` page units. */
 const HATCH_GAP_FRACTION = 0.33;
@@ -69,11 +70,5 @@ export function openDivider(line: PathSection, grids: InkGrids): PathSection[] {
   const breakLengths = getBreakLengths(line, startTrimLength, endLength);
   const strokeStarts = [startTrimLength, ...breakLengths.map((arcLength) => arcLength + OPENING_WIDTH / 2)];
   const strokeEnds = [...breakLengths.map((arcLength) => arcLength - OPENING_WIDTH / 2), endLength];
-  return strokeStarts.map((strokeStart, index) =>
-    sliceSection(
-      line,
-      getSampleAtLength(line.samples, strokeStart),
-      getSampleAtLength(line.samples, strokeEnds[index]),
-    ),
-  );
+  return strokeStarts.map((strokeStart, index) => sliceSectionByLength(line, strokeStart, strokeEnds[index]));
 }

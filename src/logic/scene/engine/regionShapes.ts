@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { PAGE_SIZE } from '../../../types/lineArt';
 import { PALETTE_SIZE } from '../../../types/palette';
 import { getSweptArea } from '../../geometry/bezier';
 import type { Label } from '../../geometry/labelPoint';
@@ -7,7 +8,7 @@ import type { Subpath } from '../../geometry/pathData';
 import { getDistance } from '../../geometry/point';
 import type { Polygon } from '../../geometry/polygon';
 
-import { traceLoops, type Cell, type CellMap } from './cells';
+import { getLabelPolygon, traceLoops, type Cell, type CellMap } from './cells';
 import { restoreCurves } from './edgeRuns';
 import { getLayerName } from './layer';
 import type { Repair } from './repair';
@@ -17,7 +18,7 @@ export interface RegionShape {
   name: string;
   /** Clear of the outline, but not yet of detail lines. */
   label: Label;
-  /** The chords of the cell. */
+  /** Where a label can be seen: the chords of the cell, less its ink and the rounded corners of the page. */
   polygon: Polygon;
   /** The final outline. */
   subpaths: Subpath[];
@@ -29,6 +30,8 @@ export interface RegionShape {
 const MIN_LOOP_SIZE = 0.1;
 /** Lines that were closer than this were drawn to meet. */
 const MIN_REPORTED_GAP_WIDTH = 3;
+/** In square page units. Rounding to the output grid leaves specks of less in total. */
+const MAX_AREA_ERROR = 5;
 
 export function traceCell(cell: Cell): Pick<RegionShape, 'polygon' | 'subpaths' | 'area'> {
   const loops = traceLoops(cell.edges).filter(
@@ -36,7 +39,7 @@ export function traceCell(cell: Cell): Pick<RegionShape, 'polygon' | 'subpaths' 
   );
   const subpaths = loops.map(({ edges }) => restoreCurves(edges));
   return {
-    polygon: loops.map(({ ring }) => ring),
+    polygon: getLabelPolygon(loops).concat(cell.inkRings),
     subpaths,
     area: sumBy(subpaths, ({ curves }) => sumBy(curves, getSweptArea)),
   };
@@ -49,6 +52,15 @@ export function createRegionShapes({ cells }: CellMap): RegionShape[] {
       cell.label ? { cell, name: getLayerName(cell.layer), label: cell.label, ...traceCell(cell) } : [],
     )
     .sort((first, second) => second.area - first.area);
+}
+
+/** Throws unless the areas of `shapes` sum to that of the page, so that a broken partition is never stored. */
+export function assertPageIsCovered(shapes: RegionShape[]): void {
+  const totalArea = sumBy(shapes, ({ area }) => area);
+  const isCovered = Math.abs(totalArea - PAGE_SIZE ** 2) <= MAX_AREA_ERROR;
+  if (!isCovered) {
+    throw new RangeError(`totalArea of the regions must be ${PAGE_SIZE ** 2}, measured ${totalArea}`);
+  }
 }
 
 /** Returns the fraction of the subject's silhouette that has the same colour index on both sides. */

@@ -1,14 +1,14 @@
 import { pageStrokeWidths } from '../../../theme/tokens';
-import type { Point } from '../../../types/geometry';
-import { getDistance, getDistanceToSegment } from '../../geometry/point';
-import { getPolylineLength } from '../../geometry/polygon';
-import type { Segment } from '../../geometry/segment';
+import { getDistance } from '../../geometry/point';
+import { getBounds, getPolylineLength, isPointInBounds, isPointInPolygon, type Polygon } from '../../geometry/polygon';
+import { getDistanceToSegments, type Segment } from '../../geometry/segment';
 
 import { findOpenStretches, MIN_INK_GAP, PROBE_SPACING, type Probe } from './contacts';
-import type { DetailChord } from './dividers';
+import { DetailGrid, type InkGrids } from './DetailGrid';
 import { interpolateSample, sliceSection, type FlatPath, type PathSample, type PathSection } from './flatPath';
+import { widenEndGaps } from './lineEnds';
 import { openDivider } from './openDivider';
-import { SEARCH_RADIUS, SegmentGrid } from './SegmentGrid';
+import { SEARCH_RADIUS } from './SegmentGrid';
 import type { StrokeGraph } from './StrokeGraph';
 import type { VisibleInk } from './visibleInk';
 
@@ -18,22 +18,15 @@ export type DetailInk = Pick<VisibleInk, 'details' | 'marks'>;
 const MIN_REMNANT_LENGTH = 12;
 const MIN_MARK_GAP = MIN_INK_GAP / 2;
 
-function getDistanceToSegments(point: Point, segments: Segment[]): number {
-  let minDistance = Infinity;
-  for (let index = 0; index < segments.length; index++) {
-    minDistance = Math.min(minDistance, getDistanceToSegment(point, segments[index].start, segments[index].end));
-  }
-  return minDistance;
-}
-
 /** Measures the distance to the edge of the nearest ink at short intervals along `samples`. */
-function probeLine(samples: PathSample[], graph: StrokeGraph, detailGrid: SegmentGrid<DetailChord>): Probe[] {
+function probeLine(samples: PathSample[], { outlineGrid, detailGrid }: InkGrids): Probe[] {
   const probes: Probe[] = [];
   let travelledLength = 0;
   for (let index = 1; index < samples.length; index++) {
     const chord = { start: samples[index - 1], end: samples[index] };
-    const nearOutlines = graph.grid.findNearSegment(chord, SEARCH_RADIUS);
+    const nearOutlines: Segment[] = outlineGrid.findNearSegment(chord, SEARCH_RADIUS);
     const nearDetails = detailGrid.findNearSegment(chord, SEARCH_RADIUS);
+    const nearInk = nearOutlines.concat(nearDetails);
     const chordLength = getDistance(chord.start, chord.end);
     const stepCount = Math.max(1, Math.ceil(chordLength / PROBE_SPACING));
     for (let step = index === 1 ? 0 : 1; step <= stepCount; step++) {
@@ -42,7 +35,7 @@ function probeLine(samples: PathSample[], graph: StrokeGraph, detailGrid: Segmen
         getDistanceToSegments(sample, nearOutlines) - pageStrokeWidths.outline / 2,
         getDistanceToSegments(sample, nearDetails) - pageStrokeWidths.detail / 2,
       );
-      probes.push({ sample, inkDistance, arcLength: travelledLength + (chordLength * step) / stepCount });
+      probes.push({ sample, inkDistance, nearInk, arcLength: travelledLength + (chordLength * step) / stepCount });
     }
     travelledLength += chordLength;
   }
@@ -55,28 +48,38 @@ export function isWorthDrawing({ path, samples }: PathSection): boolean {
   return length >= MIN_REMNANT_LENGTH || length > 0.9 * getPolylineLength(path.samples);
 }
 
-/** Drops the marks that touch other ink, and cuts the detail lines so that they enclose no cell and divide no region. */
-export function trimDetails(ink: DetailInk, graph: StrokeGraph): DetailInk {
-  const detailGrid = new SegmentGrid<DetailChord>();
-  const addToGrid = (samples: PathSample[], line: PathSection | null) =>
-    samples.slice(1).forEach((end, index) => detailGrid.addSegment({ start: samples[index], end, line }));
-  const isMarkClear = ({ samples }: FlatPath) =>
-    probeLine(samples, graph, detailGrid).every(({ inkDistance }) => inkDistance >= MIN_MARK_GAP);
+/** Solids are filled by the even-odd rule, so a mark inside another solid would be a hole in it. */
+function removeNestedMarks(marks: FlatPath[], inkPolygons: Polygon[]): FlatPath[] {
+  const solids = inkPolygons
+    .map((polygon) => ({ polygon, bounds: getBounds(polygon.flat()) }))
+    .concat(marks.map(({ samples, bounds }) => ({ polygon: [samples], bounds })));
+  return marks.filter(({ samples }) =>
+    solids.every(
+      ({ polygon, bounds }) =>
+        !isPointInBounds(samples[0], bounds) || polygon[0] === samples || !isPointInPolygon(samples[0], polygon),
+    ),
+  );
+}
 
-  const trimmedInk: DetailInk = { details: [], marks: [] };
-  ink.marks.forEach((mark) => {
-    if (isMarkClear(mark)) {
-      trimmedInk.marks.push(mark);
-      addToGrid(mark.samples, null);
+/** Drops the marks that touch other ink, and cuts the detail lines so that they neither close a cell nor seem to. */
+export function trimDetails(ink: DetailInk, graph: StrokeGraph, inkPolygons: Polygon[]): DetailInk {
+  const detailGrid = new DetailGrid();
+  const grids = { outlineGrid: graph.grid, detailGrid };
+
+  const marks: FlatPath[] = [];
+  removeNestedMarks(ink.marks, inkPolygons).forEach((mark) => {
+    if (probeLine(mark.samples, grids).every(({ inkDistance }) => inkDistance >= MIN_MARK_GAP)) {
+      marks.push(mark);
+      detailGrid.addMark(mark.samples);
     }
   });
-  ink.details.forEach((detail) => {
-    const sections = findOpenStretches(probeLine(detail.samples, graph, detailGrid))
+  ink.details.forEach((detail) =>
+    findOpenStretches(probeLine(detail.samples, grids))
       .map((probes) => sliceSection(detail, probes[0].sample, probes[probes.length - 1].sample))
-      .filter(isWorthDrawing);
-    trimmedInk.details.push(...sections);
-    sections.forEach((section) => addToGrid(section.samples, section));
-  });
-  const grids = { outlineGrid: graph.grid, detailGrid };
-  return { ...trimmedInk, details: trimmedInk.details.flatMap((line) => openDivider(line, grids)) };
+      .filter(isWorthDrawing)
+      .forEach((line) => detailGrid.addLine(line)),
+  );
+  detailGrid.replaceLines((line) => openDivider(line, grids));
+  detailGrid.replaceLines((line) => widenEndGaps(line, grids));
+  return { details: detailGrid.getLines(), marks };
 }
