@@ -11,12 +11,12 @@ const OUTPUT_PATH = `${__dirname}/../src/data/needPreviews.generated.json`;
 
 /** Chosen for scenes that remain legible at the size of a card. */
 const PREVIEW_CHECK_INS: Record<Need, Pick<CheckIn, 'id' | 'feelings' | 'bodyAreas'>> = {
-  rest: { id: 'preview-1', feelings: ['mixed'], bodyAreas: ['chest'] },
-  comfort: { id: 'preview-2', feelings: ['calm'], bodyAreas: ['chest'] },
-  space: { id: 'preview-3', feelings: ['calm'], bodyAreas: ['chest'] },
-  energy: { id: 'preview-4', feelings: ['joyful'], bodyAreas: ['chest'] },
-  connection: { id: 'preview-5', feelings: ['calm'], bodyAreas: ['chest'] },
-  clarity: { id: 'preview-6', feelings: ['calm'], bodyAreas: ['chest'] },
+  rest: { id: 'preview-44', feelings: ['mixed'], bodyAreas: ['not_sure'] },
+  comfort: { id: 'preview-7', feelings: ['angry'], bodyAreas: ['stomach'] },
+  space: { id: 'preview-26', feelings: ['anxious'], bodyAreas: ['throat'] },
+  energy: { id: 'preview-26', feelings: ['joyful'], bodyAreas: ['whole_body'] },
+  connection: { id: 'preview-36', feelings: ['joyful'], bodyAreas: ['whole_body'] },
+  clarity: { id: 'preview-19', feelings: ['calm'], bodyAreas: ['not_sure'] },
 };
 
 const previews = mapValues(PREVIEW_CHECK_INS, (checkIn, need): NeedPreview => {

@@ -17,6 +17,7 @@ const STRING_SPACING = 118;
 /** How far below the frame each string ends, from the outermost inwards. */
 const STRING_LENGTHS = [370, 235, 150, 95];
 const MIN_LENGTH = 70;
+const MAX_Y_ABOVE_PALMETTE = 310;
 /** How far a charm may rise to clear the scenery. */
 const CHARM_LIFTS = [0, 40, 80, 120, 160, 200];
 const CHARM_REACH = 56;
@@ -63,6 +64,7 @@ function planCharms(context: OrnamentContext) {
       const lowestY = Math.min(
         frame.top / 2 + preferredLength + (hasCanopy ? 40 * index : 0) + random.getNumber(-12, 12),
         getLowestCharmY(x, context),
+        hasAnyArea(context, 'hands') ? MAX_Y_ABOVE_PALMETTE : Infinity,
       );
       const candidates = CHARM_LIFTS.map((lift) => lowestY - lift)
         .filter((y) => y >= minY)

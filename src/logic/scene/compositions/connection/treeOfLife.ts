@@ -18,6 +18,7 @@ const TREES_FIT: SubjectFit = {
   bounds: { left: -440, top: -880, right: 440, bottom: 54 },
   groundDepth: 40,
   minScaleForWidth: 0.74,
+  target: { ...TREE_PAIR.target, y: 820 },
 };
 /** From the ground to the origin of the crown, and to the centre of the circle that holds the leaves. */
 const CROWN_HEIGHT = 505;

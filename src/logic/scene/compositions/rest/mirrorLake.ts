@@ -66,7 +66,7 @@ function createWaterPlants(context: SceneContext): ScenePart[] {
   const { random, density, frame } = context;
   const lilyPad = placeElement(createLilyPad({ radius: 96, aspectRatio: 0.45 }), { y: -20 });
   const floatingPlant = placeElement(
-    { ...(density > 0.5 || random.getBoolean() ? floatingLotus : lilyPad), isOptional: true },
+    { ...(density > 0.3 ? floatingLotus : lilyPad), isOptional: true },
     { x: 640, y: 950 },
   );
   const bankPlant = random.getBoolean(0.6) ? reedBed : placeElement(iris, { x: -116, y: 70, scale: 0.92 });

@@ -8,7 +8,7 @@ export const FULL_MOON_RADIUS = 200;
 /** They follow the limb, because a few in the middle would read as a face. */
 const CRATERS = [
   { x: 98, y: -84, radius: 42, minDensity: 0 },
-  { x: 150, y: 6, radius: 23, minDensity: 0 },
+  { x: 150, y: 6, radius: 23, minDensity: 0.2 },
   { x: 12, y: -146, radius: 25, minDensity: 0.2 },
   { x: -122, y: 62, radius: 32, minDensity: 0.3 },
   { x: -154, y: -18, radius: 19, minDensity: 0.5 },
