@@ -25,13 +25,12 @@ async function openStore(): Promise<DrawingStore> {
     throw new Error('Injected fault: open-error');
   }
 
-  const store = await openDrawingStore({
-    openDatabase: openDeviceDatabase,
-    files: createBrowserFileStorage('documents'),
-  });
+  const database = await openDeviceDatabase();
+  const files = createBrowserFileStorage('documents');
+  const store = await openDrawingStore({ openDatabase: () => Promise.resolve(database), files });
   const journalName = parameters.get('journal');
   if (journalName !== null) {
-    await loadSampleJournal(store, journalName);
+    await loadSampleJournal({ database, files }, journalName);
   }
   return addStoreFaults(store, tingeFaults);
 }

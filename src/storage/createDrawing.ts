@@ -2,7 +2,7 @@ import { reportError } from '../services/reportError';
 import type { Drawing } from '../types/drawing';
 import type { LineArt } from '../types/lineArt';
 
-import { deleteOrphanFiles, writeDrawingFiles } from './drawingFiles';
+import { deleteOrphanFiles, serialiseDrawingFiles, writeDrawingFiles } from './drawingFiles';
 import { getFilePaths } from './drawingQueries';
 import { insertDrawingRows } from './drawingWrites';
 import type { StorageBackend } from './StorageBackend';
@@ -17,7 +17,7 @@ export async function createDrawing(backend: StorageBackend, drawing: Drawing, l
   }
 
   try {
-    const filePaths = await writeDrawingFiles(files, drawing.id, lineArt);
+    const filePaths = await writeDrawingFiles(files, drawing.id, serialiseDrawingFiles(lineArt));
     const regionCount = lineArt.regions.length;
     await runTransaction(database, () => insertDrawingRows(database, { drawing, filePaths, regionCount }));
   } catch (error) {

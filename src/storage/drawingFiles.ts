@@ -11,15 +11,24 @@ import type { StorageBackend } from './StorageBackend';
 
 const DRAWINGS_DIRECTORY = 'drawings';
 
+interface DrawingFileTexts {
+  regionsSvg: string;
+  thumbnailSvg: string;
+}
+
+export function serialiseDrawingFiles(lineArt: LineArt): DrawingFileTexts {
+  return { regionsSvg: serialiseLineArt(lineArt), thumbnailSvg: serialiseThumbnail(createThumbnail(lineArt)) };
+}
+
 export async function writeDrawingFiles(
   files: FileStorage,
   drawingId: string,
-  lineArt: LineArt,
+  texts: DrawingFileTexts,
 ): Promise<DrawingFilePaths> {
   const regionsSvgPath = `${DRAWINGS_DIRECTORY}/${drawingId}.svg`;
   const thumbnailPath = `${DRAWINGS_DIRECTORY}/${drawingId}.thumbnail.svg`;
-  await files.writeFile(regionsSvgPath, serialiseLineArt(lineArt));
-  await files.writeFile(thumbnailPath, serialiseThumbnail(createThumbnail(lineArt)));
+  await files.writeFile(regionsSvgPath, texts.regionsSvg);
+  await files.writeFile(thumbnailPath, texts.thumbnailSvg);
   return { regionsSvgPath, thumbnailPath };
 }
 
