@@ -1,6 +1,6 @@
 import { expandBounds } from '../src/logic/geometry/polygon';
 import { createRandom } from '../src/logic/random';
-import { buildLineArt, type LineArtBuild } from '../src/logic/scene/engine/buildLineArt';
+import { buildLineArt, partitionPage, type LineArtBuild } from '../src/logic/scene/engine/buildLineArt';
 import { LayerBuilder } from '../src/logic/scene/engine/LayerBuilder';
 import { PAGE_BOUNDS } from '../src/logic/scene/engine/page';
 import { scatterElements } from '../src/logic/scene/engine/scatterElements';
@@ -14,7 +14,7 @@ export function drawParts(parts: ScenePart[], { density = 1 } = {}): LineArtBuil
   const builder = new LayerBuilder({ density, weather: [] });
   const layers = builder.buildLayers([PAPER, ...parts]);
   scatterElements(layers, builder, createRandom(1));
-  return buildLineArt(layers);
+  return buildLineArt(partitionPage(layers));
 }
 
 /** Returns the names of the regions of `drawParts`, by descending area. */

@@ -1,6 +1,6 @@
 import type { Point } from '../../types/geometry';
 
-import { getDistanceToSegment } from './point';
+import { getDistanceToSegment, interpolatePoint, projectOntoSegment } from './point';
 
 export interface Segment {
   start: Point;
@@ -20,6 +20,10 @@ export function findCrossingFraction(segment: Segment, other: Segment): number |
     return null;
   }
   return startSide / (startSide - endSide);
+}
+
+export function getNearestPoint(point: Point, { start, end }: Segment): Point {
+  return interpolatePoint(start, end, projectOntoSegment(point, start, end));
 }
 
 /** Returns Infinity for no segments. */

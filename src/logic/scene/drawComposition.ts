@@ -5,7 +5,7 @@ import type { ColouringPage } from '../../types/lineArt';
 
 import { composeLayers } from './composeLayers';
 import type { Composition } from './composition';
-import { buildLineArt, type LineArtBuild } from './engine/buildLineArt';
+import { buildLineArt, partitionPage, type LineArtBuild, type PagePartition } from './engine/buildLineArt';
 import { LayerBuilder } from './engine/LayerBuilder';
 import { MIN_SCENE_REGION_COUNT } from './engine/page';
 import { spreadEvenly } from './kit/alongPath';
@@ -14,7 +14,8 @@ import { createSceneContext } from './sceneContext';
 import { blendSlotColour } from './scenePalette';
 
 /** A page, with the measurements that help an artist improve its composition. */
-export interface DrawnComposition extends ColouringPage, Pick<LineArtBuild, 'repairs' | 'subjectBlending'> {
+export interface DrawnComposition
+  extends ColouringPage, Pick<LineArtBuild, 'repairs'>, Pick<PagePartition, 'subjectBlending'> {
   attemptCount: number;
 }
 
@@ -28,18 +29,18 @@ const DENSITY_STEP = 0.3;
 const FALLBACK_BAND = createTiledBand(spreadEvenly(7, -390, 390));
 
 /** Returns how the density must change to bring the region count within its limits. */
-function getDensityCorrection({ lineArt, repairs }: LineArtBuild): number {
-  if (lineArt.regions.length < MIN_SCENE_REGION_COUNT) {
+function getDensityCorrection({ shapes, mergeRepairs }: PagePartition): number {
+  if (shapes.length < MIN_SCENE_REGION_COUNT) {
     return DENSITY_STEP;
   }
-  return repairs.filter(({ kind }) => kind === 'mergedExcessRegion').length > MAX_EXCESS_REGION_COUNT
+  return mergeRepairs.filter(({ kind }) => kind === 'mergedExcessRegion').length > MAX_EXCESS_REGION_COUNT
     ? -DENSITY_STEP
     : 0;
 }
 
 /** A wrong region count outweighs any blending, which is at most 1. */
-function getPenalty(build: LineArtBuild): number {
-  return build.subjectBlending + (getDensityCorrection(build) === 0 ? 0 : 1);
+function getPenalty(partition: PagePartition): number {
+  return partition.subjectBlending + (getDensityCorrection(partition) === 0 ? 0 : 1);
 }
 
 /** Draws `composition`, again if its region count is out of range or its subject blends into the background. */
@@ -55,22 +56,23 @@ export function drawComposition(
       { ...context, density: clamp(context.density + densityOffset, 0, 1) },
       seed,
     );
-    return { context, layers, densityOffset, build: buildLineArt(layers) };
+    return { context, layers, densityOffset, partition: partitionPage(layers) };
   };
 
   let latest = drawAttempt(0, 0);
   let best = latest;
   let attemptCount = 1;
-  while (attemptCount < MAX_ATTEMPT_COUNT && getPenalty(best.build) > MAX_SUBJECT_BLENDING) {
-    latest = drawAttempt(attemptCount, latest.densityOffset + getDensityCorrection(latest.build));
-    best = getPenalty(latest.build) < getPenalty(best.build) ? latest : best;
+  while (attemptCount < MAX_ATTEMPT_COUNT && getPenalty(best.partition) > MAX_SUBJECT_BLENDING) {
+    latest = drawAttempt(attemptCount, latest.densityOffset + getDensityCorrection(latest.partition));
+    best = getPenalty(latest.partition) < getPenalty(best.partition) ? latest : best;
     attemptCount++;
   }
 
-  const { lineArt, slotOrder, repairs, subjectBlending } =
-    best.build.lineArt.regions.length >= MIN_SCENE_REGION_COUNT
-      ? best.build
-      : buildLineArt(best.layers.concat(new LayerBuilder({ density: 1, weather: [] }).buildLayers([FALLBACK_BAND])));
+  const partition =
+    best.partition.shapes.length >= MIN_SCENE_REGION_COUNT
+      ? best.partition
+      : partitionPage(best.layers.concat(new LayerBuilder({ density: 1, weather: [] }).buildLayers([FALLBACK_BAND])));
+  const { lineArt, slotOrder, repairs } = buildLineArt(partition);
   const colours = slotOrder.map((slot) => blendSlotColour(best.context.feelingKinds, slot));
-  return { lineArt, colours, repairs, subjectBlending, attemptCount };
+  return { lineArt, colours, repairs, subjectBlending: partition.subjectBlending, attemptCount };
 }

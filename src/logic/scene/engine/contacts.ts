@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 
 import { pageStrokeWidths } from '../../../theme/tokens';
-import { getDistance, getDistanceToSegment, interpolatePoint, projectOntoSegment } from '../../geometry/point';
-import { getDistanceToSegments, type Segment } from '../../geometry/segment';
+import { getDistance, getDistanceToSegment } from '../../geometry/point';
+import { getDistanceToSegments, getNearestPoint, type Segment } from '../../geometry/segment';
 
 import type { PathSample } from './flatPath';
 
@@ -56,7 +56,7 @@ function touchesOnePiece(contact: Probe[]): boolean {
       const distances = contact.map(({ sample }) => getDistanceToSegment(sample, start, end));
       const distance = Math.min(...distances);
       const { sample } = contact[distances.indexOf(distance)];
-      return { segment, distance, point: interpolatePoint(start, end, projectOntoSegment(sample, start, end)) };
+      return { segment, distance, point: getNearestPoint(sample, segment) };
     })
     .filter(({ distance }) => distance < MAX_TOUCH_DISTANCE)
     .sort((first, second) => first.distance - second.distance);

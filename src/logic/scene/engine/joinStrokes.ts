@@ -2,8 +2,9 @@ import { minBy, uniq } from 'es-toolkit';
 
 import type { Point } from '../../../types/geometry';
 import { convertRingToSubpath } from '../../geometry/pathData';
-import { getDistance, getDistanceToSegment, interpolatePoint, projectOntoSegment } from '../../geometry/point';
+import { getDistance, getDistanceToSegment } from '../../geometry/point';
 import { convertBoundsToRing } from '../../geometry/polygon';
+import { getNearestPoint } from '../../geometry/segment';
 
 import { createFlatPath } from './flatPath';
 import { PAGE_BOUNDS } from './page';
@@ -63,8 +64,7 @@ function findGap(graph: StrokeGraph, vertex: Vertex): { edge: Edge; nearestPoint
     if (edge.start === vertex || edge.end === vertex) {
       continue;
     }
-    const fraction = projectOntoSegment(vertex, edge.start, edge.end);
-    const nearestPoint = interpolatePoint(edge.start, edge.end, fraction);
+    const nearestPoint = getNearestPoint(vertex, edge);
     const width = getDistance(vertex, nearestPoint);
     if (width < SAME_POINT_DISTANCE || width >= gapWidth || hasEdgeTowards(vertex, nearestPoint)) {
       continue;

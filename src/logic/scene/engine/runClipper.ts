@@ -4,6 +4,7 @@ import type { Point } from '../../../types/geometry';
 import { interpolateNumber, projectOntoSegment } from '../../geometry/point';
 import {
   convertBoundsToRing,
+  convertRingToPolyline,
   doBoundsOverlap,
   getBounds,
   getCombinedBounds,
@@ -12,15 +13,16 @@ import {
   type Ring,
 } from '../../geometry/polygon';
 
-import { interpolateSample, type FlatPath, type PathSample, type PathSection } from './flatPath';
+import { cullClipperInput } from './cullClipperInput';
+import type { FlatPath, PathSection } from './flatPath';
 import type { Layer, Surroundings } from './layer';
+import { getChordBoxes } from './OccupancyGrid';
 import { isWithinPage, PAGE_BOUNDS } from './page';
+import { convertToSection, getWholeRanges, mergeRanges, OVERSHOOT_FRACTION, type ZRange } from './zRanges';
 
 const CLIPPER_UNITS_PER_PAGE_UNIT = 10_000;
-/** The clipper carries a `z` for each point. It holds the path's index times this, plus the sample's index. */
-const Z_VALUES_PER_PATH = 65_536;
-/** A cut end runs on by this fraction of a chord, so that it crosses the outline that cut it. */
-const OVERSHOOT_FRACTION = 0.002;
+/** In clipper units. A finer grid would cull no more. */
+const MIN_CULLING_CELL_SIZE = 3 * CLIPPER_UNITS_PER_PAGE_UNIT;
 
 /** Returns a bit for each side of `bounds` that `point` lies beyond. */
 function getOutcode({ x, y }: Point, { left, top, right, bottom }: Bounds): number {
@@ -56,80 +58,65 @@ function convertShape({ outlines, holes }: Layer, bounds: Bounds): Paths64 {
     .concat(holes.map(({ samples }) => convertRing(samples, false, bounds)));
 }
 
-const PAGE_SHAPE = [convertBoundsToRing(PAGE_BOUNDS).map((corner) => convertPoint(corner, 0))];
+const PAGE_SHAPE = [convertRingToPolyline(convertBoundsToRing(PAGE_BOUNDS)).map((corner) => convertPoint(corner, 0))];
 
 const interpolateZ: ZCallback64 = (lineStart, lineEnd, _shapeStart, _shapeEnd, crossing) => {
   crossing.z = interpolateNumber(lineStart.z ?? 0, lineEnd.z ?? 0, projectOntoSegment(crossing, lineStart, lineEnd));
 };
 
-function clipLines(lines: Paths64, clipType: ClipType, shapes: Paths64): Paths64 {
-  if (lines.length === 0 || shapes.length === 0) {
-    return lines;
-  }
+function scaleBounds({ left, top, right, bottom }: Bounds): Bounds {
+  return getBounds([convertPoint({ x: left, y: top }, 0), convertPoint({ x: right, y: bottom }, 0)]);
+}
+
+/** Returns what the operation leaves of `lines`, which lie within `bounds` on the page. */
+function clipLines(
+  lines: Paths64,
+  { clipType, shapes, bounds }: { clipType: ClipType; shapes: Paths64; bounds: Bounds },
+): ZRange[] {
+  const gridBounds = scaleBounds(bounds);
+  const input = cullClipperInput(lines, shapes, (path) => getChordBoxes(path, gridBounds, MIN_CULLING_CELL_SIZE));
   const clipper = new Clipper64();
   clipper.zCallback = interpolateZ;
-  clipper.addOpenSubject(lines);
-  clipper.addClip(shapes);
+  clipper.addOpenSubject(input.lines);
+  clipper.addClip(input.shapes);
   const clippedLines: Paths64 = [];
   if (!clipper.execute(clipType, FillRule.NonZero, [], clippedLines)) {
     throw new Error(`Clipper64.execute failed for lineCount ${lines.length} and shapeCount ${shapes.length}`);
   }
-  return clippedLines;
+  return mergeRanges(
+    clippedLines
+      .map((line) => [line[0], line[line.length - 1]].map(({ z = 0 }) => input.zExtensions.get(z) ?? z))
+      .map((ends) => ({ start: Math.min(...ends), end: Math.max(...ends) })),
+  );
 }
 
-function getSampleAt(samples: PathSample[], fractionalIndex: number): PathSample {
-  const index = Math.floor(fractionalIndex);
-  return index === fractionalIndex
-    ? samples[index]
-    : interpolateSample(samples[index], samples[index + 1], fractionalIndex - index);
-}
-
-/** Returns the ranges of `z` that `lines` span. Ranges that overshooting would make overlap become one. */
-function getZRanges(lines: Paths64): { start: number; end: number }[] {
-  const ranges: { start: number; end: number }[] = [];
-  lines
-    .map((line) => [line[0].z ?? 0, line[line.length - 1].z ?? 0])
-    .map((ends) => ({ start: Math.min(...ends), end: Math.max(...ends) }))
-    .sort((first, second) => first.start - second.start)
-    .forEach((range) => {
-      if (ranges.length > 0 && range.start - ranges[ranges.length - 1].end <= 2 * OVERSHOOT_FRACTION) {
-        ranges[ranges.length - 1].end = range.end;
-      } else {
-        ranges.push(range);
-      }
-    });
-  return ranges;
-}
-
-/** Rebuilds the clipped `lines` from the samples of `paths`, which are more precise than the clipper's integers. */
-function convertToSections(lines: Paths64, paths: FlatPath[]): PathSection[] {
-  return getZRanges(lines).map(({ start, end }) => {
-    const path = paths[Math.floor(start / Z_VALUES_PER_PATH)];
-    const startIndex = Math.max(0, (start % Z_VALUES_PER_PATH) - OVERSHOOT_FRACTION);
-    const endIndex = Math.min(path.samples.length - 1, (end % Z_VALUES_PER_PATH) + OVERSHOOT_FRACTION);
-    const innerSamples = path.samples.slice(Math.floor(startIndex) + 1, Math.ceil(endIndex));
-    return {
-      path,
-      samples: [getSampleAt(path.samples, startIndex)].concat(innerSamples, getSampleAt(path.samples, endIndex)),
-    };
-  });
+function convertToLine(range: ZRange, paths: FlatPath[]): Path64 {
+  const firstChordZ = Math.floor(range.start);
+  const line = convertToSection(range, paths).samples.map((sample, index) => convertPoint(sample, firstChordZ + index));
+  line[0].z = range.start;
+  line[line.length - 1].z = range.end;
+  return line;
 }
 
 /** Cuts `paths` to the page and to every container, and subtracts every front layer. */
 export function runClipper(paths: FlatPath[], { containers, frontLayers }: Surroundings): PathSection[] {
-  let lines = paths.map(({ samples }, pathIndex) =>
-    samples.map((sample, sampleIndex) => convertPoint(sample, pathIndex * Z_VALUES_PER_PATH + sampleIndex)),
-  );
+  let ranges = getWholeRanges(paths);
   let bounds = getCombinedBounds(paths);
+  const clipRanges = (clipType: ClipType, shapes: Paths64) => {
+    if (ranges.length > 0 && shapes.length > 0) {
+      const lines = ranges.map((range) => convertToLine(range, paths));
+      ranges = clipLines(lines, { clipType, shapes, bounds });
+    }
+  };
+
   if (!isWithinPage(bounds)) {
-    lines = clipLines(lines, ClipType.Intersection, PAGE_SHAPE);
-    bounds = getBounds(convertToSections(lines, paths).flatMap(({ samples }) => samples));
+    clipRanges(ClipType.Intersection, PAGE_SHAPE);
+    bounds = getBounds(ranges.flatMap((range) => convertToSection(range, paths).samples));
   }
-  for (const container of containers) {
-    lines = clipLines(lines, ClipType.Intersection, convertShape(container, bounds));
-  }
+  containers.forEach((container) => clipRanges(ClipType.Intersection, convertShape(container, bounds)));
   const occluders = frontLayers
     .filter((layer) => doBoundsOverlap(layer.bounds, bounds))
     .flatMap((layer) => convertShape(layer, bounds));
-  return convertToSections(clipLines(lines, ClipType.Difference, occluders), paths);
+  clipRanges(ClipType.Difference, occluders);
+  return ranges.map((range) => convertToSection(range, paths, OVERSHOOT_FRACTION));
 }
