@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { formatFullMonth } from '../../logic/journal/dates';
 import { buildGalleryRows, type GalleryRow } from '../../logic/journal/galleryRows';
 import { spacing } from '../../theme/tokens';
@@ -23,11 +24,13 @@ interface Props {
 }
 
 export function GalleryGrid({ pages, today, onEndReached }: Props) {
+  const styles = useStyles();
   const [size, handleLayout] = useMeasuredSize();
   const rowWidth = (size?.width ?? 0) - 2 * spacing.screen;
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(rowWidth / MIN_COLUMN_WIDTH));
   const tileWidth = (rowWidth - COLUMN_GAP * (columnCount - 1)) / columnCount;
   const rows = useMemo(() => buildGalleryRows(pages.flat(), columnCount), [pages, columnCount]);
+  const monthRowIndices = useMemo(() => rows.flatMap((row, index) => (row.type === 'month' ? [index] : [])), [rows]);
 
   function renderRow(row: GalleryRow) {
     if (row.type === 'month') {
@@ -53,6 +56,7 @@ export function GalleryGrid({ pages, today, onEndReached }: Props) {
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
+          stickyHeaderIndices={monthRowIndices}
           renderItem={({ item }) => renderRow(item)}
           // By default the list would keep its position when a new drawing arrives, and hide it above the top.
           maintainVisibleContentPosition={{ disabled: true }}
@@ -64,9 +68,9 @@ export function GalleryGrid({ pages, today, onEndReached }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colours) => ({
   container: { flex: 1 },
-  monthTitle: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  monthTitle: { paddingHorizontal: spacing.screen, paddingVertical: spacing.xs, backgroundColor: colours.background },
   row: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -74,4 +78,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.md,
   },
-});
+}));
