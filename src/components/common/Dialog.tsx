@@ -6,12 +6,10 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 import { Mascot, type MascotPose } from '../illustrations/Mascot';
 
-import { AppText } from './AppText';
 import { Card } from './Card';
+import { MessageText, type MessageTextProps } from './MessageText';
 
-interface Props {
-  title: string;
-  message?: string;
+interface Props extends MessageTextProps {
   mascotPose?: MascotPose;
   onDismiss: () => void;
   children: ReactNode;
@@ -38,14 +36,7 @@ export function Dialog({ title, message, mascotPose, onDismiss, children }: Prop
           >
             <View style={styles.summary}>
               {mascotPose && <Mascot pose={mascotPose} size={112} />}
-              <AppText role="heading" variant="heading" isCentred>
-                {title}
-              </AppText>
-              {message !== undefined && (
-                <AppText colour="textMuted" isCentred>
-                  {message}
-                </AppText>
-              )}
+              <MessageText title={title} message={message} />
             </View>
             {children}
           </Card>

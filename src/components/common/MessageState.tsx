@@ -6,14 +6,12 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/tokens';
 import { Mascot, type MascotPose } from '../illustrations/Mascot';
 
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { MessageText, type MessageTextProps } from './MessageText';
 import { ScreenBody } from './ScreenSections';
 
-interface Props {
+interface Props extends MessageTextProps {
   mascotPose: MascotPose;
-  title: string;
-  message?: string;
   /** The buttons beneath the message. */
   children: ReactNode;
 }
@@ -29,14 +27,7 @@ export function MessageState({ mascotPose, title, message, children }: Props) {
         <View style={styles.disc}>
           <Mascot pose={mascotPose} size={136} />
         </View>
-        <AppText role="heading" variant="heading" isCentred>
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText colour="textMuted" isCentred>
-            {message}
-          </AppText>
-        )}
+        <MessageText title={title} message={message} />
         <View style={styles.actions}>{children}</View>
       </View>
     </ScreenBody>
