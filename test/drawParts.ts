@@ -1,3 +1,4 @@
+import { flattenPathData } from '../src/logic/geometry/pathData';
 import { expandBounds } from '../src/logic/geometry/polygon';
 import { createRandom } from '../src/logic/random';
 import { buildLineArt, partitionPage, type LineArtBuild } from '../src/logic/scene/engine/buildLineArt';
@@ -20,4 +21,11 @@ export function drawParts(parts: ScenePart[], { density = 1 } = {}): LineArtBuil
 /** Returns the names of the regions of `drawParts`, by descending area. */
 export function listRegionNames(...parameters: Parameters<typeof drawParts>): string[] {
   return drawParts(...parameters).lineArt.regions.map(({ name }) => name);
+}
+
+/** Returns the rounded ends of each detail line that is drawn for `part`, as "x,y x,y". */
+export function listDetailEnds(part: ScenePart): string[] {
+  return flattenPathData(drawParts([part]).lineArt.detailPathD).map((line) =>
+    [line[0], line[line.length - 1]].map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`).join(' '),
+  );
 }

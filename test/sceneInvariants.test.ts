@@ -38,4 +38,18 @@ describe('findFalseCells', () => {
       'cell of area 9216 at 52,52 holds 0 label points',
     ]);
   });
+
+  it('reports a cell that a detail line closes but for a gap of 9', async () => {
+    expect(await findFalseCells(buildHalves(RIGHT_HALF, 'M0 100H491'))).toEqual([
+      'detail lines nearly close a cell at 16,16',
+    ]);
+  });
+
+  it('accepts a detail line that ends 30 short of the outline', async () => {
+    expect(await findFalseCells(buildHalves(RIGHT_HALF, 'M0 100H470'))).toEqual([]);
+  });
+
+  it('accepts a nearly closed strip that is too narrow to colour', async () => {
+    expect(await findFalseCells(buildHalves(RIGHT_HALF, 'M0 20H491'))).toEqual([]);
+  });
 });

@@ -48,15 +48,19 @@ function describeRepairs(reports: PageReport[]): string[] {
     .map(([description, count]) => `${(count / reports.length).toFixed(2)}/page ${description}`);
 }
 
+function drawRequest(request: SceneRequest): DrawnComposition {
+  try {
+    return drawComposition(request.composition, request, request.seed);
+  } catch (error) {
+    throw new Error(`drawComposition failed for ${request.composition.id} at seed ${request.seed}`, { cause: error });
+  }
+}
+
 /** Prints every broken invariant and a summary for each composition. Returns true if no page failed. */
 export async function checkScenes(requests: SceneRequest[]): Promise<boolean> {
   const reports: PageReport[] = [];
   for (const request of requests) {
-    const { lineArt, repairs, subjectBlending, attemptCount } = drawComposition(
-      request.composition,
-      request,
-      request.seed,
-    );
+    const { lineArt, repairs, subjectBlending, attemptCount } = drawRequest(request);
     const violations = await findSceneViolations(lineArt);
     violations.forEach((violation) =>
       console.log(`FAILED ${request.composition.id} seed ${request.seed}: ${violation}`),
@@ -71,7 +75,7 @@ export async function checkScenes(requests: SceneRequest[]): Promise<boolean> {
     });
   }
 
-  const reportsByComposition = groupBy(reports, ({ composition }) => composition.id);
+  const reportsByComposition = { ...groupBy(reports, ({ composition }) => composition.id), all: reports };
   console.table(mapValues(reportsByComposition, summariseReports));
   console.log('Mean region count by first feeling kind');
   console.table(mapValues(reportsByComposition, getMeanRegionCounts));

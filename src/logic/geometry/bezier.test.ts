@@ -17,6 +17,16 @@ describe('getChordCount', () => {
   it('needs one chord for a line', () => {
     expect(getChordCount([ARCH[0], ARCH[3]], 0.1)).toBe(1);
   });
+
+  it('ignores rounding error in a curve that exactly meets the tolerance', () => {
+    const curve = [
+      { x: 946.6, y: 672.5 },
+      { x: 973.3, y: 674.9 },
+      { x: 1000, y: 677.7 },
+    ];
+
+    expect(getChordCount(curve, 0.1)).toBe(1);
+  });
 });
 
 describe('sliceBezier', () => {

@@ -18,4 +18,13 @@ describe('absorbInkCells', () => {
 
     expect(findLineArtViolations(lineArt, { minRegionCount: 1, minInscribedRadius: 12 })).toEqual([]);
   });
+
+  it('keeps the region connected where the longest side of the ink lies along a doubled line', () => {
+    const { lineArt } = drawParts([
+      { paletteSlot: 'ink', pathData: 'M500 400V490L470 445Z' },
+      { linePathData: 'M1010 380H500L500.02 520H1010M500 380V520' },
+    ]);
+
+    expect(findLineArtViolations(lineArt, { minRegionCount: 2, minInscribedRadius: 12 })).toEqual([]);
+  });
 });

@@ -49,6 +49,16 @@ describe('buildLineArt', () => {
     expect(findLineArtViolations(lineArt, { minRegionCount: 2, minInscribedRadius: 12 })).toEqual([]);
   });
 
+  it('keeps a region whose outline crosses a shape with no area', () => {
+    const names = listRegionNames([
+      { detailPathData: 'M80 40L110 130' },
+      { pathData: 'M120 50L110 90L120 50Z' },
+      { accessibilityLabel: 'Sail', pathData: 'M80 10L180 160L100 100Z' },
+    ]);
+
+    expect(names).toEqual(['Paper', 'Sail']);
+  });
+
   it('rejects a coordinate that is not a number', () => {
     expect(() => drawParts([{ pathData: createCircle({ x: NaN, radius: 50 }) }])).toThrow('finite coordinates');
   });

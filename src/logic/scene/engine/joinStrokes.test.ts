@@ -2,6 +2,10 @@ import { drawParts, listRegionNames } from '../../../../test/drawParts';
 import { flattenPathData } from '../../geometry/pathData';
 import { getBounds } from '../../geometry/polygon';
 
+import { closeGapsNear, joinStrokes } from './joinStrokes';
+import { LayerBuilder } from './LayerBuilder';
+import { findVisibleInk } from './visibleInk';
+
 describe('joinStrokes', () => {
   it('closes a gap that the outlines would cover', () => {
     expect(listRegionNames([{ linePathData: 'M-10 500H497M503 500H1010' }])).toHaveLength(2);
@@ -20,5 +24,23 @@ describe('joinStrokes', () => {
     const lowerPoints = flattenPathData(regions[0].pathD)[0].filter(({ y }) => y > 0);
 
     expect(getBounds(lowerPoints).top).toBe(600);
+  });
+});
+
+describe('closeGapsNear', () => {
+  it('ends a rebuilt bridge at the vertex where the erased one crossed a line', () => {
+    const linePathData = 'M400 480L500 495L600 480M420 502H590M480 458L520 538';
+    const layers = new LayerBuilder({ density: 1, weather: [] }).buildLayers([{ linePathData }]);
+    const graph = joinStrokes(findVisibleInk(layers).strokes);
+    const listBridgeEdges = () => graph.vertices.flatMap(({ edges }) => edges.filter(({ stroke }) => !stroke));
+    listBridgeEdges().forEach((edge) => graph.removeEdge(edge));
+
+    closeGapsNear(graph, [{ x: 500, y: 495 }]);
+
+    expect(
+      listBridgeEdges()
+        .map(({ start }) => Math.round(start.y))
+        .sort(),
+    ).toEqual([495, 498]);
   });
 });

@@ -40,7 +40,9 @@ function hasEdgeTowards(vertex: Vertex, target: Point): boolean {
   const { x, y, edges } = vertex;
   for (let index = 0; index < edges.length; index++) {
     const { end } = edges[index];
-    if ((end.x - x) * (target.x - x) + (end.y - y) * (target.y - y) > 0) {
+    const dotProduct = (end.x - x) * (target.x - x) + (end.y - y) * (target.y - y);
+    // At the foot of an erased bridge the edges are perpendicular, but for rounding error.
+    if (dotProduct > SAME_POINT_DISTANCE * getDistance(vertex, end)) {
       return true;
     }
   }

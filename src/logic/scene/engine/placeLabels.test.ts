@@ -1,4 +1,5 @@
 import { drawParts } from '../../../../test/drawParts';
+import { isPointInBounds } from '../../geometry/polygon';
 import { createCircle } from '../kit/shapes';
 
 const SMALL_DISC = createCircle({ x: 500, y: 500, radius: 18 });
@@ -22,5 +23,21 @@ describe('placeLabels', () => {
     ]);
 
     expect(lineArt.solidPathD).toBe('');
+  });
+
+  it('keeps a label off an ink shape that its region has absorbed', () => {
+    const { regions } = drawParts([
+      { pathData: 'M400 400H600V600H400Z', detailPathData: 'M414 416H586M414 584H586M416 428V572M584 428V572' },
+      { paletteSlot: 'ink', pathData: 'M432 432H568V568H432Z' },
+    ]).lineArt;
+
+    expect(isPointInBounds(regions[1].labelPoint, { left: 432, top: 432, right: 568, bottom: 568 })).toBe(false);
+  });
+
+  it('keeps a label off a large mark', () => {
+    const solidPathData = createCircle({ x: 500, y: 500, radius: 40 });
+    const { labelPoint } = drawParts([{ pathData: 'M400 400H600V600H400Z', solidPathData }]).lineArt.regions[1];
+
+    expect(Math.hypot(labelPoint.x - 500, labelPoint.y - 500)).toBeGreaterThan(52);
   });
 });

@@ -32,4 +32,36 @@ describe('trimDetails', () => {
   ])('leaves no closed cell from %s', async (_description, detailPathData) => {
     expect(await findFalseCells(drawParts([{ pathData: SQUARE, detailPathData }]).lineArt)).toEqual([]);
   });
+
+  it('leaves no closed cell where a line grazes a tip before it joins another outline', async () => {
+    const { lineArt } = drawParts([
+      { pathData: SQUARE, linePathData: 'M300 690H330' },
+      { detailPathData: 'M332 662V696' },
+    ]);
+
+    expect(await findFalseCells(lineArt)).toEqual([]);
+  });
+
+  it('leaves no closed cell where a dash crosses a ridge beside the tip of a leaf', async () => {
+    const { lineArt } = drawParts([
+      { pathData: SQUARE },
+      { detailPathData: 'M520 312V294' },
+      { pathData: 'M420 290Q470 220 520 290C490 285 460 320 420 290Z' },
+    ]);
+
+    expect(await findFalseCells(lineArt)).toEqual([]);
+  });
+
+  it('drops a mark that surrounds an outline', () => {
+    const solidPathData = createCircle({ x: 500, y: 500, radius: 300 });
+
+    expect(drawParts([{ pathData: SQUARE }, { solidPathData }]).lineArt.solidPathD).toBe('');
+  });
+
+  it('drops a mark inside an ink shape', () => {
+    const solidPathData = createCircle({ x: 550, y: 450, radius: 8 });
+    const { lineArt } = drawParts([{ paletteSlot: 'ink', pathData: 'M400 400H600V600Z', solidPathData }]);
+
+    expect(lineArt.solidPathD).toBe('M400 400l200 0l0 200l-200-200z');
+  });
 });

@@ -1,6 +1,13 @@
 import { pageStrokeWidths } from '../../../theme/tokens';
 import { getDistance } from '../../geometry/point';
-import { getBounds, getPolylineLength, isPointInBounds, isPointInPolygon, type Polygon } from '../../geometry/polygon';
+import {
+  getBounds,
+  getPolylineLength,
+  isPointInBounds,
+  isPointInPolygon,
+  isPointInRing,
+  type Polygon,
+} from '../../geometry/polygon';
 import { getDistanceToSegments, type Segment } from '../../geometry/segment';
 
 import { findOpenStretches, MIN_INK_GAP, PROBE_SPACING, type Probe } from './contacts';
@@ -61,6 +68,15 @@ function removeNestedMarks(marks: FlatPath[], inkPolygons: Polygon[]): FlatPath[
   );
 }
 
+/** Returns true if a mark neither touches other ink nor surrounds an outline. */
+function isMarkClear({ samples, bounds }: FlatPath, grids: InkGrids): boolean {
+  const diagonal = { start: { x: bounds.left, y: bounds.top }, end: { x: bounds.right, y: bounds.bottom } };
+  return (
+    probeLine(samples, grids).every(({ inkDistance }) => inkDistance >= MIN_MARK_GAP) &&
+    !grids.outlineGrid.findNearSegment(diagonal, 0).some(({ start }) => isPointInRing(start, samples))
+  );
+}
+
 /** Drops the marks that touch other ink, and cuts the detail lines so that they neither close a cell nor seem to. */
 export function trimDetails(ink: DetailInk, graph: StrokeGraph, inkPolygons: Polygon[]): DetailInk {
   const detailGrid = new DetailGrid();
@@ -68,7 +84,7 @@ export function trimDetails(ink: DetailInk, graph: StrokeGraph, inkPolygons: Pol
 
   const marks: FlatPath[] = [];
   removeNestedMarks(ink.marks, inkPolygons).forEach((mark) => {
-    if (probeLine(mark.samples, grids).every(({ inkDistance }) => inkDistance >= MIN_MARK_GAP)) {
+    if (isMarkClear(mark, grids)) {
       marks.push(mark);
       detailGrid.addMark(mark.samples);
     }
