@@ -63,7 +63,8 @@ export function Sheet({ title, onClosed, children }: Props) {
       handleIndicatorStyle={styles.handle}
       onClose={onClosed}
     >
-      <BottomSheetScrollView>
+      {/* By default this view would consume the first tap in a child dialog to dismiss the keyboard. */}
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
         <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
           <View style={styles.header}>
             <AppText role="heading" variant="heading" style={styles.title}>
@@ -87,6 +88,8 @@ const useStyles = createThemedStyles((colours) => ({
     backgroundColor: colours.background,
   },
   handle: { width: 40, height: 5, backgroundColor: colours.border },
+  // On Android, a tap on a view without a background reaches the backdrop's gesture and closes the sheet.
+  scrollView: { backgroundColor: colours.background },
   content: {
     alignSelf: 'center',
     gap: spacing.md,
