@@ -10,16 +10,13 @@ import {
   type ViewportLayout,
 } from '../logic/viewport/viewport';
 
-/** A touch that moves further than this is a drag rather than a tap. */
-export const TOUCH_SLOP_PT = 10;
-
 export interface ViewportProps {
   viewport: SharedValue<Viewport>;
   layout: ViewportLayout;
 }
 
 /** Pinch and drag on the UI thread. `layout` must be memoised: a new layout resets the viewport. */
-export function useViewport(layout: ViewportLayout) {
+export function useViewport(layout: ViewportLayout, minDragDistancePt: number) {
   const viewport = useSharedValue(INITIAL_VIEWPORT);
 
   useEffect(() => {
@@ -35,12 +32,12 @@ export function useViewport(layout: ViewportLayout) {
     });
     const pan = Gesture.Pan()
       .averageTouches(true)
-      .minDistance(TOUCH_SLOP_PT)
+      .minDistance(minDragDistancePt)
       .onChange((event) => {
         viewport.set(panViewport(viewport.get(), layout, { x: event.changeX, y: event.changeY }));
       });
     return Gesture.Simultaneous(pinch, pan);
-  }, [layout, viewport]);
+  }, [layout, minDragDistancePt, viewport]);
 
   return { viewport, viewportGesture };
 }

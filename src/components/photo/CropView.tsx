@@ -10,6 +10,9 @@ import { photoColours } from '../../theme/tokens';
 import type { Rectangle } from '../../types/geometry';
 import { ViewportContent } from '../common/ViewportContent';
 
+/** Less than the 8 to 10 pt after which the enclosing scroll view would claim a vertical drag. */
+const MIN_DRAG_DISTANCE_PT = 0;
+
 export interface CropHandle {
   /** Returns the framed square, in pixels of the image. */
   getCrop: () => Rectangle;
@@ -26,7 +29,7 @@ export function CropView({ ref, image, isLocked }: Props) {
   const [size, handleLayout] = useMeasuredSize();
   const frameSide = size?.width ?? 1;
   const layout = useMemo(() => createCropLayout(image, frameSide), [image, frameSide]);
-  const { viewport, viewportGesture } = useViewport(layout);
+  const { viewport, viewportGesture } = useViewport(layout, MIN_DRAG_DISTANCE_PT);
 
   useImperativeHandle(ref, () => ({ getCrop: () => getCropRectangle(image, viewport.get(), layout) }));
 

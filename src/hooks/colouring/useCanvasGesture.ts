@@ -6,14 +6,17 @@ import { getContentBounds, toSourcePoint, type ViewportLayout } from '../../logi
 import type { Point } from '../../types/geometry';
 import { PAGE_SIZE } from '../../types/lineArt';
 import { useStableCallback } from '../useStableCallback';
-import { TOUCH_SLOP_PT, useViewport } from '../useViewport';
+import { useViewport } from '../useViewport';
+
+/** A touch that moves further than this is a drag rather than a tap. */
+const TOUCH_SLOP_PT = 10;
 
 /** Longer than the default of 500 ms, so that a slow, deliberate press still fills. */
 const MAX_TAP_DURATION_MS = 1500;
 
 /** Adds single-finger taps, reported in page units, to pinch and drag. A pinch or a drag is never a tap. */
 export function useCanvasGesture(layout: ViewportLayout, onTap: (pagePoint: Point) => void) {
-  const { viewport, viewportGesture } = useViewport(layout);
+  const { viewport, viewportGesture } = useViewport(layout, TOUCH_SLOP_PT);
   const handleTap = useStableCallback(onTap);
 
   const gesture = useMemo(() => {
