@@ -8,7 +8,8 @@ import { maxFontScales, radii, sizes, spacing, typography } from '../../theme/to
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-/** Three lines of body text. */
+/** Android shows only `numberOfLines` lines, one by default, whatever the height of the input. */
+const EXPANDED_LINE_COUNT = 3;
 const EXPANDED_HEIGHT = 90;
 
 interface Props extends Pick<
@@ -42,7 +43,7 @@ export function TextField({ accessibilityLabel, value, onChange, icon, maxLength
         onChangeText={(text) => onChange(maxLength === undefined ? text : limitEdit(value, text, maxLength))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        numberOfLines={isExpanded ? undefined : 1}
+        numberOfLines={isExpanded ? EXPANDED_LINE_COUNT : 1}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         maxFontSizeMultiplier={maxFontScales.input}
