@@ -149,6 +149,17 @@ describe('saving', () => {
     expect((await readNewestDrawing(app.store)).progress.fillState.fills).toEqual({ 0: '#FF0000', 1: '#FF0000' });
   });
 
+  it('stops offering Continue once Retry has saved a finished drawing', async () => {
+    await app.store.deleteDrawing('older');
+    app.store.setDiskFull(true);
+    await pressControls('Done', 'Home');
+    app.store.setDiskFull(false);
+
+    await pressControl('Retry');
+
+    expect(screen.queryByLabelText('Continue')).toBeNull();
+  });
+
   it('keeps a recoloured drawing finished', async () => {
     await pressControls('Done', 'Gallery', /Finished$/, 'Reopen');
 

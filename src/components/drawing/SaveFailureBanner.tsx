@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useInvalidateJournal } from '../../hooks/queries/queryClient';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SAVE_FAILURE_MESSAGES } from '../../logic/saveFailure';
 import { spacing } from '../../theme/tokens';
@@ -15,6 +16,7 @@ interface Props {
 /** Renders nothing while all progress is saved. */
 export function SaveFailureBanner({ drawingId }: Props) {
   const { progressStore } = useRuntime();
+  const invalidateJournal = useInvalidateJournal();
   const failure = useStore(progressStore, ({ entries }) => {
     const relevantEntries = drawingId === undefined ? Object.values(entries) : [entries[drawingId]];
     return relevantEntries.map((entry) => entry?.saveStatus).find(isSaveFailure);
@@ -26,7 +28,7 @@ export function SaveFailureBanner({ drawingId }: Props) {
   return (
     <ErrorBanner
       message={SAVE_FAILURE_MESSAGES[failure]}
-      onRetry={() => void progressStore.getState().retryFailedSaves()}
+      onRetry={() => void progressStore.getState().retryFailedSaves().then(invalidateJournal)}
       style={styles.banner}
     />
   );
