@@ -46,6 +46,8 @@ export function Screen({
       >
         <View
           aria-hidden={Boolean(sheet)}
+          // If this view were flattened, changing `aria-hidden` would detach and reattach every native child.
+          collapsable={false}
           style={[
             styles.fill,
             !isFullWidth && styles.column,
