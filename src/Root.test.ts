@@ -16,7 +16,7 @@ describe('launching', () => {
 
     await restartApp(await restartApp(app));
 
-    expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Profile' })).toBeSelected();
   });
 
   it('deletes photo copies left by the previous run', async () => {

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createThemedStyles } from '../../hooks/useTheme';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -14,6 +14,9 @@ const TABS = [
   { routeName: 'profile', label: 'Profile', icon: 'person' },
 ] as const;
 
+/** iOS has no accessibility trait for `tab`, so VoiceOver would announce no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
@@ -24,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
