@@ -29,8 +29,17 @@ export function FirstLaunchInvitation() {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.screen },
-  illustration: { width: '100%', maxWidth: 440, aspectRatio: 1.18 },
+  container: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.screen,
+    width: '100%',
+    maxWidth: 440,
+  },
+  // Yoga applies `aspectRatio` before `maxWidth`, so the container limits the width.
+  illustration: { width: '100%', aspectRatio: 1.18 },
   page: { position: 'absolute', width: '49%' },
   outlinedPage: { top: '8%', left: '3%', transform: [{ rotate: '-8deg' }] },
   colouredPage: { top: '3%', right: '4%', transform: [{ rotate: '7deg' }] },
