@@ -26,11 +26,13 @@ export interface Edge extends EdgeSource {
   /** The same chord in the other direction. */
   twin: Edge;
   isRemoved: boolean;
+  /** True if the chord is drawn instead of its curve. */
+  isStraightened: boolean;
 }
 
 function createEdge(start: Vertex, end: Vertex, { stroke, startPosition, endPosition }: EdgeSource): Edge {
   // The two directions refer to each other, so the first is completed after the second exists.
-  const edge = { start, end, stroke, startPosition, endPosition, isRemoved: false } as Edge;
+  const edge = { start, end, stroke, startPosition, endPosition, isRemoved: false, isStraightened: false } as Edge;
   edge.twin = {
     start: end,
     end: start,
@@ -38,6 +40,7 @@ function createEdge(start: Vertex, end: Vertex, { stroke, startPosition, endPosi
     startPosition: endPosition,
     endPosition: startPosition,
     isRemoved: false,
+    isStraightened: false,
     twin: edge,
   };
   return edge;

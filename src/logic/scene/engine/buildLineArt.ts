@@ -18,6 +18,7 @@ import {
   type RegionShape,
 } from './regionShapes';
 import type { Repair } from './repair';
+import { straightenCusps } from './straightenCusps';
 import type { StrokeGraph } from './StrokeGraph';
 import { trimDetails } from './trimDetails';
 import { findVisibleInk, type VisibleInk } from './visibleInk';
@@ -47,6 +48,7 @@ export function partitionPage(layers: Layer[]): PagePartition {
   const graph = joinStrokes(visibleInk.strokes);
   const { cellMap, repairs: mergeRepairs } = mergeCells(graph, layers);
   const inkShapes = absorbInkCells(graph, cellMap);
+  straightenCusps(graph);
   const shapes = createRegionShapes(cellMap);
   assertPageIsCovered(shapes);
   return {

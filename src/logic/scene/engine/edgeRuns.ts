@@ -27,6 +27,8 @@ function startsCurve(previous: Edge, edge: Edge): boolean {
   return (
     Number.isInteger(edge.startPosition) ||
     edge.start.edges.length !== 2 ||
+    edge.isStraightened ||
+    previous.isStraightened ||
     edge.stroke !== previous.stroke ||
     edge.startPosition !== previous.endPosition
   );
@@ -36,10 +38,11 @@ function moveControlPoint(controlPoint: Point, oldAnchor: Point, newAnchor: Poin
   return { x: controlPoint.x + newAnchor.x - oldAnchor.x, y: controlPoint.y + newAnchor.y - oldAnchor.y };
 }
 
-function restoreCurve(firstEdge: Edge, lastEdge: Edge): Bezier {
+/** Returns the curve that the edges from `firstEdge` to `lastEdge` stand for. */
+export function restoreCurve(firstEdge: Edge, lastEdge: Edge): Bezier {
   const { stroke, start, startPosition } = firstEdge;
   const { end, endPosition } = lastEdge;
-  if (!stroke || startPosition === endPosition) {
+  if (!stroke || firstEdge.isStraightened || startPosition === endPosition) {
     return [start, end];
   }
   if (startPosition > endPosition) {
