@@ -91,10 +91,10 @@ export function drawPuppy(): string {
 }
 
 /** The irises, of radius 22, are at (78, 100) and (178, 100), and the nose is at (128, 180). */
-export function drawCat(noseColour = '#C07F78'): string {
+export function drawCat(): string {
   const eyes = [78, 178].map(
     (x) => `<circle cx="${x}" cy="100" r="22" fill="#9DA84A" stroke="#1A120C" stroke-width="4"/>
       <ellipse cx="${x}" cy="100" rx="8" ry="12" fill="#0C0C0C"/>`,
   );
-  return `${drawBackground('#A98860')}${eyes.join('')}<path d="M110 170H146L128 196Z" fill="${noseColour}"/>`;
+  return `${drawBackground('#A98860')}${eyes.join('')}<path d="M110 170H146L128 196Z" fill="#C07F78"/>`;
 }

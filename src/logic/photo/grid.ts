@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, groupBy } from 'es-toolkit';
 
 import type { Point } from '../../types/geometry';
 import { PAGE_SIZE } from '../../types/lineArt';
@@ -51,6 +51,11 @@ export function createLabels(stride: number, label = UNASSIGNED_LABEL): Int32Arr
     labels.fill(label, row * stride + 1, (row + 1) * stride - 1);
   }
   return labels;
+}
+
+/** Groups `cells` by their labels, the largest group first. */
+export function splitCellsByLabel(cells: number[], labels: Int32Array): number[][] {
+  return Object.values(groupBy(cells, (index) => labels[index])).sort((first, second) => second.length - first.length);
 }
 
 /** Returns the cell indices of an even lattice over the photo, for statistics that need not read every cell. */

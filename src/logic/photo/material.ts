@@ -5,6 +5,9 @@ const LIGHTNESS_OFFSET = 30;
 const REFERENCE_LIGHTNESS = 50;
 const SATURATION_WEIGHT = 0.8;
 const HUE_WEIGHT = 2.3;
+const SAME_MATERIAL_LIGHTNESS_GAIN = 0.25;
+const MAX_SAME_MATERIAL_DIFFERENCE = 14;
+const MAX_SAME_MATERIAL_ILLUMINATION_RATIO = 1.85;
 
 /** Below this, a colour is too grey to have shades that can be told from other greys. */
 const MIN_SHADE_CHROMA = 8;
@@ -31,6 +34,15 @@ export function getMaterialDifference(first: Lab, second: Lab, lightnessGain = 1
   const saturationTerm = SATURATION_WEIGHT * deltaSaturation;
   return Math.sqrt(
     lightnessTerm * lightnessTerm + saturationTerm * saturationTerm + HUE_WEIGHT * HUE_WEIGHT * squaredDeltaHue,
+  );
+}
+
+/** Returns whether two colours differ only by soft shading. Unlike `isShadeOf`, this also holds for greys. */
+export function isSameMaterial(first: Lab, second: Lab): boolean {
+  const ratio = getIlluminationRatio(first, second.lightness);
+  return (
+    Math.max(ratio, 1 / ratio) < MAX_SAME_MATERIAL_ILLUMINATION_RATIO &&
+    getMaterialDifference(first, second, SAME_MATERIAL_LIGHTNESS_GAIN) < MAX_SAME_MATERIAL_DIFFERENCE
   );
 }
 

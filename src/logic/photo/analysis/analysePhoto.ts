@@ -1,25 +1,52 @@
-import type { Lab } from '../../colour/lab';
-import { findSubjects, measureSkinColour, type Subject } from '../faces/subjects';
-import type { ColourGrid, LabelGrid } from '../grid';
+import { createCircle, getCellsInEllipse } from '../ellipse';
+import { findPeople, type Person } from '../faces/people';
+import { UNASSIGNED_LABEL, type ColourGrid, type LabelGrid } from '../grid';
+import { findDarkMarks, getSpots, type DarkMark } from '../marks/darkMarks';
+import { getHeadCells } from '../regions/faceRegions';
 
 import { findContours, mapContourSupport, type Contour } from './contours';
 import { assertUsableExposure, brightenColours, getLightnessGain, measureExposure } from './exposure';
 import { measureGradient } from './gradient';
 import { posteriseColours } from './posterise';
-import { createSalienceEstimator } from './salience';
+import { createSalienceEstimator, type SalienceEstimator } from './salience';
+import { createToneTables } from './toneTables';
 
 /** Everything that later stages know about the photo. The typed arrays hold one value a cell. */
 export interface PhotoAnalysis {
   colours: ColourGrid;
   lightnessGain: number;
+  /** Unassigned on and around each spot. */
   clusters: LabelGrid;
   gradientMagnitudes: Float32Array;
   contours: Contour[];
   contourSupport: Float32Array;
-  getSalience: (cellIndex: number) => number;
-  subjects: Subject[];
-  /** The colour of each subject's skin or coat. */
-  skinColours: Lab[];
+  /** 1 in the area around a spot, which may be a face. */
+  isNearSpot: Uint8Array;
+  getSalience: SalienceEstimator;
+  darkMarks: DarkMark[];
+  people: Person[];
+}
+
+const SPOT_MARGIN_CELLS = 3;
+const SURROUND_RADII = 6;
+const MAX_SURROUND_CELLS = 40;
+
+/**
+ * Stops each spot and its blurred rim from seeding regions or attracting borders, which would ring an eye, and fills
+ * `isNearSpot`.
+ */
+function maskSpots({ darkMarks, clusters, contourSupport, isNearSpot }: PhotoAnalysis): void {
+  for (const { x, y, radiusX, radiusY } of getSpots(darkMarks)) {
+    const area = { x, y, radiusX: radiusX + SPOT_MARGIN_CELLS, radiusY: radiusY + SPOT_MARGIN_CELLS };
+    getCellsInEllipse(area, clusters.stride).forEach((index) => {
+      clusters.labels[index] = UNASSIGNED_LABEL;
+      contourSupport[index] = 0;
+    });
+    const radius = Math.min(SURROUND_RADII * Math.max(radiusX, radiusY), MAX_SURROUND_CELLS);
+    getCellsInEllipse(createCircle({ x, y }, radius), clusters.stride).forEach((index) => {
+      isNearSpot[index] = 1;
+    });
+  }
 }
 
 /** Throws `PhotoRejectedError` for a photo that is too dark or too low in contrast. */
@@ -29,18 +56,25 @@ export function analysePhoto(colours: ColourGrid): PhotoAnalysis {
 
   const lightnessGain = getLightnessGain(exposure);
   const gradient = measureGradient(colours, lightnessGain);
+  const gradientMagnitudes = gradient.magnitudes;
   const contours = findContours(gradient);
   const clusters = posteriseColours(colours);
-  const subjects = findSubjects(brightenColours(colours, exposure));
-  return {
+  const tables = createToneTables(brightenColours(colours, exposure));
+  const getSalience = createSalienceEstimator(clusters, tables);
+  const people = findPeople(tables);
+  const headCells = people.flatMap((person) => getHeadCells(person, colours.stride));
+  const analysis = {
     colours,
     lightnessGain,
     clusters,
-    gradientMagnitudes: gradient.magnitudes,
+    gradientMagnitudes,
     contours,
     contourSupport: mapContourSupport(contours, colours.stride),
-    getSalience: createSalienceEstimator(clusters),
-    subjects,
-    skinColours: subjects.map(({ face }) => measureSkinColour(face, colours)),
+    isNearSpot: new Uint8Array(colours.stride ** 2),
+    getSalience,
+    darkMarks: findDarkMarks(tables, { gradientMagnitudes, getSalience, reservedCells: headCells }),
+    people,
   };
+  maskSpots(analysis);
+  return analysis;
 }

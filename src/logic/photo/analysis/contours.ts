@@ -18,7 +18,8 @@ interface EdgeCell {
   tangentY: number;
 }
 
-const MIN_EDGE_MAGNITUDE = 2.4;
+const NO_POSITION = -1;
+const MIN_EDGE_MAGNITUDE = 3.1;
 /** tan²(67.5°): past this ratio of squared components, an axis is nearer than a diagonal. */
 const AXIS_RATIO = 5.83;
 const MIN_STEP_COSINE = 0.7;
@@ -70,8 +71,11 @@ function createSearchOffsets(stride: number): number[][] {
 
 function linkEdgeCells(edgeCells: EdgeCell[], stride: number): EdgeCell[][] {
   const searchOffsets = createSearchOffsets(stride);
-  const unlinkedCells = new Map<number, EdgeCell>();
-  edgeCells.forEach((cell) => unlinkedCells.set(cell.index, cell));
+  // By cell: its position in `edgeCells` until it is linked. On Hermes a Map takes several times as long.
+  const unlinkedPositions = new Int32Array(stride * stride).fill(NO_POSITION);
+  edgeCells.forEach((cell, position) => {
+    unlinkedPositions[cell.index] = position;
+  });
 
   const followEdge = (start: EdgeCell, direction: 1 | -1): EdgeCell[] => {
     const chain: EdgeCell[] = [];
@@ -81,16 +85,19 @@ function linkEdgeCells(edgeCells: EdgeCell[], stride: number): EdgeCell[][] {
         searchOffsets[Math.round((4 * Math.atan2(direction * tangentY, direction * tangentX)) / Math.PI) & 7];
       let next: EdgeCell | undefined;
       for (let attempt = 0; attempt < offsets.length && !next; attempt++) {
-        const cell = unlinkedCells.get(index + offsets[attempt]);
-        const minCosine = attempt < offsets.length / 2 ? MIN_STEP_COSINE : MIN_GAP_COSINE;
-        next = cell && cell.tangentX * tangentX + cell.tangentY * tangentY > minCosine ? cell : undefined;
+        const position = unlinkedPositions[index + offsets[attempt]];
+        if (position >= 0) {
+          const cell = edgeCells[position];
+          const minCosine = attempt < offsets.length / 2 ? MIN_STEP_COSINE : MIN_GAP_COSINE;
+          next = cell.tangentX * tangentX + cell.tangentY * tangentY > minCosine ? cell : undefined;
+        }
       }
       if (!next) {
         return chain;
       }
       chain.push(next);
       index = next.index;
-      unlinkedCells.delete(index);
+      unlinkedPositions[index] = NO_POSITION;
       tangentX += STEERING_RATE * (next.tangentX - tangentX);
       tangentY += STEERING_RATE * (next.tangentY - tangentY);
     }
@@ -98,7 +105,8 @@ function linkEdgeCells(edgeCells: EdgeCell[], stride: number): EdgeCell[][] {
 
   const chains: EdgeCell[][] = [];
   edgeCells.forEach((cell) => {
-    if (unlinkedCells.delete(cell.index)) {
+    if (unlinkedPositions[cell.index] !== NO_POSITION) {
+      unlinkedPositions[cell.index] = NO_POSITION;
       chains.push(followEdge(cell, -1).reverse().concat(cell, followEdge(cell, 1)));
     }
   });

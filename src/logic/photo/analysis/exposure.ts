@@ -2,6 +2,7 @@ import { clamp, meanBy } from 'es-toolkit';
 
 import { getDeltaE, getLabAt, type Lab } from '../../colour/lab';
 import { getSampleIndices, type ColourGrid } from '../grid';
+import { getPercentiles } from '../percentiles';
 import { assertMinimum } from '../rejection';
 
 export interface Exposure {
@@ -22,11 +23,6 @@ const MIN_EDGE_CONTRAST = 4;
 const TYPICAL_LIGHTNESS_RANGE = 62;
 const MAX_LIGHTNESS_GAIN = 6;
 const WELL_LIT_HIGHLIGHT_LIGHTNESS = 75;
-
-function getPercentiles(values: number[], percentiles: number[]): number[] {
-  const sortedValues = new Float32Array(values).sort();
-  return percentiles.map((percentile) => sortedValues[Math.floor(((values.length - 1) * percentile) / 100)]);
-}
 
 function getColourSpread(colours: Lab[]): number {
   const meanColour = {

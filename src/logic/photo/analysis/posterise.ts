@@ -4,7 +4,7 @@ import { createLabels, getSampleIndices, type ColourGrid, type LabelGrid } from 
 
 /** With only the palette's 8 clusters at this stage, a face joins a background of a similar tone. */
 const CLUSTER_COUNT = 24;
-const SAMPLE_SPACING_CELLS = 8;
+const SAMPLE_SPACING_CELLS = 10;
 const BIN_COUNT = 64 ** 3;
 
 /** Labels each cell with the index of its colour cluster. */

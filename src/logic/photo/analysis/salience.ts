@@ -1,12 +1,30 @@
+import { scoreCue } from '../cues';
 import { getCellCentre, getSampleIndices, type LabelGrid } from '../grid';
+import { getPercentiles } from '../percentiles';
+import { createSummedAreaTable, getBoxMean } from '../summedArea';
+
+import type { ToneTables } from './toneTables';
+
+/** Estimates, from 0 to 1, how likely a photo cell is to belong to the subject. */
+export type SalienceEstimator = (cellIndex: number) => number;
 
 /** The bottom margin is left out, because people and objects often reach it. */
 const MARGIN_FRACTION = 0.1;
 /** A cluster with this share of its cells in the margins counts wholly as background. */
 const BACKGROUND_MARGIN_SHARE = 0.35;
-const BACKGROUND_DISCOUNT = 0.7;
-const CENTRE_SIGMA_FRACTION = 0.33;
-const MIN_SALIENCE = 0.15;
+const BACKGROUND_DISCOUNT = 0.65;
+/** Green is usually grass or foliage behind the subject. */
+const GREENNESS = { worst: 0, best: -10 };
+const GREEN_DISCOUNT = 0.5;
+const BLOCK_SIZE_CELLS = 8;
+const FOCUS_RADIUS_CELLS = 14;
+const SHARP_PERCENTILE = 55;
+const RELATIVE_DETAIL = { worst: -0.1, best: 1 };
+const CENTRE_FRACTION = { x: 0.5, y: 0.45 };
+const CENTRE_SIGMA_FRACTION = 0.36;
+const SUBJECT_PERCENTILE = 92;
+const MIN_SALIENCE = 0.1;
+const SALIENCE_RANGE = 0.8;
 
 function getClusterWeights({ stride, labels, labelCount }: LabelGrid): Float32Array {
   const size = stride - 2;
@@ -25,17 +43,43 @@ function getClusterWeights({ stride, labels, labelCount }: LabelGrid): Float32Ar
   );
 }
 
-/**
- * Returns a function that estimates, up to 1, how likely a cell is to belong to the subject. The subject tends to be
- * central, and of a colour cluster that is rare in the margins.
- */
-export function createSalienceEstimator(clusters: LabelGrid): (cellIndex: number) => number {
+/** Returns a score for the centre of each block, in row-major order. */
+function scoreBlocks(clusters: LabelGrid, { colours, detail }: ToneTables): number[] {
   const { stride, labels } = clusters;
   const clusterWeights = getClusterWeights(clusters);
-  const centrality = new Float32Array(stride).map((_, position) =>
-    Math.exp(-(((position / (stride - 1) - 0.5) / CENTRE_SIGMA_FRACTION) ** 2) / 2),
-  );
-  return (index) =>
-    MIN_SALIENCE +
-    (1 - MIN_SALIENCE) * clusterWeights[labels[index]] * centrality[index % stride] * centrality[(index / stride) | 0];
+  const indices = getSampleIndices(stride, BLOCK_SIZE_CELLS);
+  const details = indices.map((index) => getBoxMean(detail, getCellCentre(index, stride), FOCUS_RADIUS_CELLS));
+  const [sharpDetail] = getPercentiles(details, [SHARP_PERCENTILE]);
+  return indices.map((index, block) => {
+    const { x, y } = getCellCentre(index, stride);
+    const offset = Math.hypot(x / (stride - 2) - CENTRE_FRACTION.x, y / (stride - 2) - CENTRE_FRACTION.y);
+    return (
+      clusterWeights[labels[index]] *
+      (1 - GREEN_DISCOUNT * scoreCue(colours.a[index], GREENNESS)) *
+      scoreCue(details[block] / sharpDetail, RELATIVE_DETAIL) *
+      Math.exp(-((offset / CENTRE_SIGMA_FRACTION) ** 2) / 2)
+    );
+  });
+}
+
+/** The subject tends to be central, in focus, and of a colour that is rare in the margins. */
+export function createSalienceEstimator(clusters: LabelGrid, tables: ToneTables): SalienceEstimator {
+  const { stride } = clusters;
+  const columnCount = (stride - 2) / BLOCK_SIZE_CELLS;
+  const blockStride = columnCount + 2;
+  const blockIndices = getSampleIndices(blockStride, 1);
+  const framedScores = new Float32Array(blockStride * blockStride);
+  scoreBlocks(clusters, tables).forEach((score, block) => {
+    framedScores[blockIndices[block]] = score;
+  });
+
+  const scoreTable = createSummedAreaTable(framedScores, blockStride);
+  const scores = blockIndices.map((index) => getBoxMean(scoreTable, getCellCentre(index, blockStride), 1));
+  const [subjectScore] = getPercentiles(scores, [SUBJECT_PERCENTILE]);
+  const saliences = scores.map((score) => MIN_SALIENCE + SALIENCE_RANGE * Math.min(score / subjectScore, 1));
+  return (index) => {
+    const blockRow = ((index / stride - 1) / BLOCK_SIZE_CELLS) | 0;
+    const blockColumn = (((index % stride) - 1) / BLOCK_SIZE_CELLS) | 0;
+    return saliences[blockRow * columnCount + blockColumn];
+  };
 }

@@ -2,7 +2,7 @@ import type { Point } from '../../../types/geometry';
 import { getDistance } from '../../geometry/point';
 
 /**
- * The eyes of a person or pet, in cells, as seen on screen. They define face coordinates: the origin is between the
+ * The eyes of a person, in cells, as seen on screen. They define face coordinates: the origin is between the
  * eyes, the eyes are at x = ±0.5, and y points to the mouth, which is near y = 1.1.
  */
 export interface Face {
@@ -14,18 +14,6 @@ export function convertFromFaceCoordinates({ leftEye, rightEye }: Face, x: numbe
   const axisX = rightEye.x - leftEye.x;
   const axisY = rightEye.y - leftEye.y;
   return { x: leftEye.x + (x + 0.5) * axisX - y * axisY, y: leftEye.y + (x + 0.5) * axisY + y * axisX };
-}
-
-export function convertToFaceCoordinates({ leftEye, rightEye }: Face, point: Point): Point {
-  const axisX = rightEye.x - leftEye.x;
-  const axisY = rightEye.y - leftEye.y;
-  const offsetX = point.x - leftEye.x;
-  const offsetY = point.y - leftEye.y;
-  const squaredLength = axisX * axisX + axisY * axisY;
-  return {
-    x: (offsetX * axisX + offsetY * axisY) / squaredLength - 0.5,
-    y: (offsetY * axisX - offsetX * axisY) / squaredLength,
-  };
 }
 
 export function getEyeDistance({ leftEye, rightEye }: Face): number {

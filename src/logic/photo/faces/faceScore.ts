@@ -1,16 +1,11 @@
 import { getLabAt } from '../../colour/lab';
 import { getDistance } from '../../geometry/point';
+import type { ToneTables } from '../analysis/toneTables';
 import { scoreCue } from '../cues';
-import { getNearestCellIndex, type ColourGrid } from '../grid';
+import { getNearestCellIndex } from '../grid';
 import { getBoxMean, type SummedAreaTable } from '../summedArea';
 
 import { convertFromFaceCoordinates, getEyeDistance, getEyeLineSlope, type Face } from './face';
-
-export interface FaceEvidence {
-  colours: ColourGrid;
-  lightness: SummedAreaTable;
-  detail: SummedAreaTable;
-}
 
 /** A square in face coordinates. One that is off the midline stands for itself and its mirror image. */
 interface Probe {
@@ -60,7 +55,7 @@ function measurePair(table: SummedAreaTable, face: Face, probe: Probe): { min: n
 }
 
 /** Two similar, detailed eyes with smooth skin between them. */
-function scoreEyes(face: Face, { detail }: FaceEvidence): number {
+function scoreEyes(face: Face, { detail }: ToneTables): number {
   const eyes = measurePair(detail, face, EYE);
   return (
     scoreCue(eyes.mean, CUES.eyeDetail) *
@@ -69,7 +64,7 @@ function scoreEyes(face: Face, { detail }: FaceEvidence): number {
   );
 }
 
-function scoreSmoothSkin(face: Face, { detail }: FaceEvidence): number {
+function scoreSmoothSkin(face: Face, { detail }: ToneTables): number {
   const eyeDetail = measurePair(detail, face, EYE).mean;
   return (
     scoreCue(eyeDetail / measurePair(detail, face, CHEEK).mean, CUES.eyeToCheekDetail) *
@@ -78,13 +73,13 @@ function scoreSmoothSkin(face: Face, { detail }: FaceEvidence): number {
   );
 }
 
-function scoreMouth(face: Face, { detail }: FaceEvidence): number {
+function scoreMouth(face: Face, { detail }: ToneTables): number {
   const mouthDetail = Math.max(...MOUTH_PROBES.map((probe) => measurePair(detail, face, probe).min));
   return scoreCue(mouthDetail / measurePair(detail, face, CHEEK).mean, CUES.mouthToCheekDetail);
 }
 
 /** Each pupil is compared with its own side of the face, because one side may be in shadow. */
-function scoreShading(face: Face, { lightness }: FaceEvidence): number {
+function scoreShading(face: Face, { lightness }: ToneTables): number {
   const scoreSide = (side: number) => {
     const pupil = Math.min(...PUPIL_PROBES.map((probe) => measureProbe(lightness, face, probe, side)));
     return (
@@ -102,8 +97,8 @@ function scoreShading(face: Face, { lightness }: FaceEvidence): number {
   );
 }
 
-/** Skin and fur of every tone are evenly coloured, between grey and a moderately warm colour. */
-function scoreColour(face: Face, { colours }: FaceEvidence): number {
+/** Skin of every tone is evenly coloured, between grey and a moderately warm colour. */
+function scoreColour(face: Face, { colours }: ToneTables): number {
   const getColour = ({ x, y }: Probe, side = 1) =>
     getLabAt(colours, getNearestCellIndex(convertFromFaceCoordinates(face, side * x, y), colours.stride));
   const { a, b } = getColour(BRIDGE);
@@ -116,7 +111,7 @@ function scoreColour(face: Face, { colours }: FaceEvidence): number {
 }
 
 /** A small pattern near the edge of the photo needs better evidence than one framed like a portrait. */
-function scoreFraming(face: Face, { colours }: FaceEvidence): number {
+function scoreFraming(face: Face, { colours }: ToneTables): number {
   const size = colours.stride - 2;
   const portraitCentre = { x: size / 2, y: size / 3 };
   return (
@@ -129,10 +124,10 @@ function scoreFraming(face: Face, { colours }: FaceEvidence): number {
 const SCORERS = [scoreEyes, scoreSmoothSkin, scoreFraming, scoreMouth, scoreColour, scoreShading];
 
 /** Returns how much `face` looks like one, up to 1, or 0 as soon as the score falls below `minScore`. */
-export function scoreFace(face: Face, evidence: FaceEvidence, minScore: number): number {
+export function scoreFace(face: Face, tables: ToneTables, minScore: number): number {
   let score = 1;
   const isPlausible = SCORERS.every((scorer) => {
-    score *= scorer(face, evidence);
+    score *= scorer(face, tables);
     return score >= minScore;
   });
   return isPlausible ? score : 0;

@@ -2,10 +2,10 @@ import { range, sumBy, uniqWith } from 'es-toolkit';
 
 import type { Point } from '../../../types/geometry';
 import { getDistance } from '../../geometry/point';
-import type { ColourGrid } from '../grid';
-import { createSummedAreaTable, getBoxMean, type SummedAreaTable } from '../summedArea';
+import type { ToneTables } from '../analysis/toneTables';
+import { getBoxMean, type SummedAreaTable } from '../summedArea';
 
-import { findEyeCandidates, measureDetail } from './eyeCandidates';
+import { findEyeCandidates } from './eyeCandidates';
 import { convertFromFaceCoordinates, getEyeDistance, type Face } from './face';
 import { scoreFace } from './faceScore';
 
@@ -19,7 +19,7 @@ const EYE_RADII_CELLS = [2, 3, 5, 8, 12];
 const MIN_EYE_DISTANCE_RADII = 4.5;
 const MAX_EYE_DISTANCE_RADII = 12;
 const MAX_EYE_LINE_SLOPE = 0.45;
-const MIN_FACE_SCORE = 0.06;
+const MIN_FACE_SCORE = 0.08;
 const MAX_MATCH_COUNT = 12;
 const MAX_SAME_EYE_OFFSET = 0.25;
 const SHIFT_ITERATION_COUNT = 3;
@@ -78,11 +78,10 @@ function refineFace(face: Face, matches: FaceMatch[], detail: SummedAreaTable): 
 }
 
 /** Returns roughly upright patterns that could be faces, the best first. They may overlap, and each needs verifying. */
-export function findFaces(colours: ColourGrid, lightness: SummedAreaTable): FaceMatch[] {
-  const detail = createSummedAreaTable(measureDetail(colours), colours.stride);
-  const evidence = { colours, lightness, detail };
+export function findFaces(tables: ToneTables): FaceMatch[] {
+  const { detail } = tables;
   const matches = EYE_RADII_CELLS.flatMap((radius) => pairEyes(findEyeCandidates(detail, radius), radius))
-    .map((face) => ({ face, score: scoreFace(face, evidence, MIN_FACE_SCORE) }))
+    .map((face) => ({ face, score: scoreFace(face, tables, MIN_FACE_SCORE) }))
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score);
   return uniqWith(matches, (first, second) => haveSameEyes(first.face, second.face))

@@ -1,4 +1,4 @@
-import { meanBy, sumBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
 
 import { getChroma, type Lab } from '../../colour/lab';
 import { scoreCue } from '../cues';
@@ -9,32 +9,37 @@ import { getPatchIndex, SAMPLE_SPACING, TONE_OFFSET, type FacePatch } from './fa
 import type { FaceMatch } from './findFaces';
 import type { Landmarks } from './landmarks';
 
+export interface FaceColours {
+  skinColour: Lab;
+  jawColours: Lab[];
+}
+
 const CUES = {
   eyelidStrength: { worst: -0.3, best: 0.2 },
-  browStrength: { worst: -0.01, best: 0.035 },
+  browStrength: { worst: 0, best: 0.035 },
   noseStrength: { worst: 0.03, best: 0.2 },
   mouthStrength: { worst: 0.03, best: 0.14 },
   eyeLineSlope: { worst: 0.55, best: 0.15 },
   monochromeLightness: { worst: 99, best: 92 },
   skinRedness: { worst: 1, best: 6 },
   skinYellowToRed: { worst: 5, best: 2.5 },
+  jawDifference: { worst: 9, best: 4.5 },
 };
 /** Only a black-and-white photo has a surface this neutral. */
 const MAX_MONOCHROME_CHROMA = 0.5;
-const MIN_COAT_WARMTH = -3;
+/** The lower face is often in shadow, so its lightness counts for less than its hue. */
+const JAW_LIGHTNESS_WEIGHT = 0.4;
 const MAX_SKIN_ROUGHNESS = 0.25;
 const MIN_CONFIDENCE = 0.12;
 /** A match this clear needs no brows or skin colour, which a fringe or coloured light can hide. */
 const CLEAR_MATCH = { score: 0.7, noseStrength: 0.08, mouthStrength: 0.2 };
 
 const POINT_SPACING = 2 * SAMPLE_SPACING;
-const SYMMETRY_POINTS = listPoints([0.13, 0.73], [-0.45, 0.4], POINT_SPACING);
 const SMOOTH_SKIN_POINTS = [
   ...listPoints([-0.63, -0.37], [0.27, 0.53], POINT_SPACING),
   ...listPoints([0.37, 0.63], [0.27, 0.53], POINT_SPACING),
   ...listPoints([-0.13, 0.13], [-0.5, 0.33], POINT_SPACING),
 ];
-const RELIEF_DISTANCE = 0.17;
 
 /** Returns the mean relative curvature of tone, in any direction, over the cheeks and the forehead. */
 function measureRoughness({ tones }: FacePatch): number {
@@ -52,11 +57,6 @@ export function hasSmoothSkin(patch: FacePatch): boolean {
   return measureRoughness(patch) <= MAX_SKIN_ROUGHNESS;
 }
 
-/** Fur is grey or warm, never green or blue. */
-export function isCoatColour({ a, b }: Lab): boolean {
-  return Math.min(a, b) >= MIN_COAT_WARMTH;
-}
-
 /** Skin of every tone has much the same hue. */
 function scoreSkinColour(colour: Lab): number {
   if (getChroma(colour) <= MAX_MONOCHROME_CHROMA) {
@@ -65,8 +65,16 @@ function scoreSkinColour(colour: Lab): number {
   return scoreCue(colour.a, CUES.skinRedness) * scoreCue(colour.b / colour.a, CUES.skinYellowToRed);
 }
 
+/** Some part of a person's lower face matches the cheeks. A muzzle, or an object behind a chance pattern, does not. */
+function scoreJaw({ skinColour, jawColours }: FaceColours): number {
+  const differences = jawColours.map(({ lightness, a, b }) =>
+    Math.hypot(JAW_LIGHTNESS_WEIGHT * (lightness - skinColour.lightness), a - skinColour.a, b - skinColour.b),
+  );
+  return scoreCue(Math.min(...differences), CUES.jawDifference);
+}
+
 /** This is strict, because a face drawn where there is none spoils a page more than a face without features does. */
-export function isPerson({ face, score }: FaceMatch, landmarks: Landmarks, skinColour: Lab): boolean {
+export function isPerson({ face, score }: FaceMatch, landmarks: Landmarks, colours: FaceColours): boolean {
   const { eyelids, brows, nose, mouth } = landmarks;
   if (
     score >= CLEAR_MATCH.score &&
@@ -82,19 +90,7 @@ export function isPerson({ face, score }: FaceMatch, landmarks: Landmarks, skinC
     scoreCue(nose.strength, CUES.noseStrength) *
     scoreCue(mouth.strength, CUES.mouthStrength) *
     scoreCue(getEyeLineSlope(face), CUES.eyeLineSlope) *
-    scoreSkinColour(skinColour);
+    scoreSkinColour(colours.skinColour) *
+    scoreJaw(colours);
   return confidence >= MIN_CONFIDENCE;
-}
-
-/** Returns the correlation, up to 1, between the markings on the left and right of the upper face. */
-export function measureSymmetry({ tones }: FacePatch): number {
-  // Subtracting the tones above and below cancels light from one side.
-  const getRelief = (x: number, y: number) =>
-    tones[getPatchIndex(x, y)] -
-    meanBy([-RELIEF_DISTANCE, RELIEF_DISTANCE], (offset) => tones[getPatchIndex(x, y + offset)]);
-  const pairs = SYMMETRY_POINTS.map(({ x, y }) => ({ left: getRelief(-x, y), right: getRelief(x, y) }));
-  return (
-    sumBy(pairs, ({ left, right }) => left * right) /
-    Math.sqrt(sumBy(pairs, ({ left }) => left * left) * sumBy(pairs, ({ right }) => right * right))
-  );
 }

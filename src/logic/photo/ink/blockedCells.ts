@@ -1,8 +1,9 @@
-import { getBezierPoint, type Bezier } from '../../geometry/bezier';
-import { getPolylineLength } from '../../geometry/polygon';
+import type { Bezier } from '../../geometry/bezier';
 import { getCellIndex } from '../grid';
 
-/** The cells where a detail line would double or touch something that is already drawn. */
+import { sampleCurves } from './penShapes';
+
+/** The cells where new ink would double or touch something that is already drawn. */
 export interface BlockedCells {
   stride: number;
   isBlocked: Uint8Array;
@@ -40,21 +41,10 @@ export function blockAroundCells({ stride, isBlocked }: BlockedCells, cells: num
   });
 }
 
-function getCellsAlong(lines: Line[], stride: number): number[] {
-  return lines
-    .flatMap(({ curves }) => curves)
-    .flatMap((curve) => {
-      const stepCount = Math.ceil(getPolylineLength(curve) / CURVE_STEP_CELLS);
-      return Array.from({ length: stepCount }, (_, step) =>
-        getCellIndex(getBezierPoint(curve, step / stepCount), stride),
-      );
-    });
-}
-
 export function blockAroundLines(blockedCells: BlockedCells, lines: Line[]): void {
-  blockAroundCells(blockedCells, getCellsAlong(lines, blockedCells.stride));
-}
-
-export function isAnyCellBlocked({ stride, isBlocked }: BlockedCells, lines: Line[]): boolean {
-  return getCellsAlong(lines, stride).some((index) => isBlocked[index]);
+  const points = lines.flatMap(({ curves }) => sampleCurves(curves, CURVE_STEP_CELLS));
+  blockAroundCells(
+    blockedCells,
+    points.map((point) => getCellIndex(point, blockedCells.stride)),
+  );
 }

@@ -28,7 +28,7 @@ it('never doubles a border', () => {
 });
 
 it('stops short of a border that crosses the contour', () => {
-  expect(traceBeside('M40 0V60', [buildRowContour(20)])).toBe('M5.5 20.5l31 0');
+  expect(traceBeside('M30 0V60', [buildRowContour(20)])).toBe('M5.5 20.5l21 0M34.5 20.5l20 0');
 });
 
 it('draws only the more prominent edge of a thin object', () => {

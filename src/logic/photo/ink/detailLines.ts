@@ -1,27 +1,28 @@
-import { maxBy, meanBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
 
 import type { Subpath } from '../../geometry/pathData';
 import type { Contour } from '../analysis/contours';
+import type { SalienceEstimator } from '../analysis/salience';
 import { getCellCentre } from '../grid';
 import { fitPolyline } from '../outlines/fitPolyline';
 
 import { blockAroundCells, type BlockedCells } from './blockedCells';
+import { findStretches } from './stretches';
 
-const MAX_LINE_COUNT = 45;
-const MIN_LINE_CELLS = 11;
-const MIN_LINE_SCORE = 2.4;
+const MAX_LINE_COUNT = 55;
+const MIN_LINE_CELLS = 9;
+const MIN_LINE_SCORE = 2.1;
+/** A shorter line needs a higher score, because scattered dashes look like noise. */
+const FULL_SCORE_LINE_CELLS = 20;
+const SALIENCE_EXPONENT = 0.55;
 const FIT_TOLERANCE_CELLS = 1;
 
-function findLongestFreeStretch(cells: number[], { isBlocked }: BlockedCells): number[] {
-  const stretches: number[][] = [[]];
-  cells.forEach((index) => {
-    if (isBlocked[index]) {
-      stretches.push([]);
-    } else {
-      stretches[stretches.length - 1].push(index);
-    }
+function fitLine(cells: number[], stride: number): Subpath {
+  const points = cells.map((index) => {
+    const { x, y } = getCellCentre(index, stride);
+    return { x, y, tolerance: FIT_TOLERANCE_CELLS };
   });
-  return maxBy(stretches, (stretch) => stretch.length) ?? [];
+  return { curves: fitPolyline(points).map(({ curve }) => curve), isClosed: false };
 }
 
 /**
@@ -31,24 +32,22 @@ function findLongestFreeStretch(cells: number[], { isBlocked }: BlockedCells): n
 export function traceDetailLines(
   contours: Contour[],
   blockedCells: BlockedCells,
-  getSalience: (cellIndex: number) => number,
+  getSalience: SalienceEstimator,
 ): Subpath[] {
   const candidates = contours
     .filter(({ cells }) => cells.length >= MIN_LINE_CELLS)
-    .map(({ cells, prominence }) => ({ cells, score: prominence * Math.sqrt(meanBy(cells, getSalience)) }))
+    .map(({ cells, prominence }) => ({ cells, score: prominence * meanBy(cells, getSalience) ** SALIENCE_EXPONENT }))
     .filter(({ score }) => score >= MIN_LINE_SCORE)
     .sort((first, second) => second.score - first.score);
 
   const lines: Subpath[] = [];
-  for (let position = 0; position < candidates.length && lines.length < MAX_LINE_COUNT; position++) {
-    const cells = findLongestFreeStretch(candidates[position].cells, blockedCells);
-    if (cells.length >= MIN_LINE_CELLS) {
-      blockAroundCells(blockedCells, cells);
-      const points = cells.map((index) => ({
-        ...getCellCentre(index, blockedCells.stride),
-        tolerance: FIT_TOLERANCE_CELLS,
-      }));
-      lines.push({ curves: fitPolyline(points).map(({ curve }) => curve), isClosed: false });
+  for (const { cells, score } of candidates) {
+    const minLength = Math.max(MIN_LINE_CELLS, (FULL_SCORE_LINE_CELLS * MIN_LINE_SCORE) / score);
+    for (const stretch of findStretches(cells, (index) => !blockedCells.isBlocked[index])) {
+      if (stretch.length >= minLength && lines.length < MAX_LINE_COUNT) {
+        blockAroundCells(blockedCells, stretch);
+        lines.push(fitLine(stretch, blockedCells.stride));
+      }
     }
   }
   return lines;

@@ -1,4 +1,4 @@
-import { drawPortrait, drawPuppy } from '../../../../test/photo/drawnPhotos';
+import { drawCat, drawPortrait, drawPuppy } from '../../../../test/photo/drawnPhotos';
 import { analyseDrawnPhoto, buildLabelGrid } from '../../../../test/photo/grids';
 import { flattenSubpath } from '../../geometry/pathData';
 import { convertRingToPolyline, getDistanceToRing, isPointInPolygon, type Ring } from '../../geometry/polygon';
@@ -51,23 +51,36 @@ describe('a person', () => {
   });
 });
 
-describe('a dog', () => {
-  it('has a solid nose', async () => {
-    expect(isPointInPolygon({ x: 128, y: 147 }, flattenMarks(await drawInkOver(drawPuppy())))).toBe(true);
+describe('a pet', () => {
+  it.each([
+    ['left eye', 100, 100],
+    ['right eye', 156, 100],
+    ['nose', 128, 144],
+  ])('has a solid %s', async (_name, x, y) => {
+    expect(isPointInPolygon({ x, y }, flattenMarks(await drawInkOver(drawPuppy())))).toBe(true);
   });
 
-  it('is given a closed mouth', async () => {
-    expect((await drawInkOver(drawPuppy())).featureLines).toHaveLength(3);
+  it('has a catchlight where its eye reflects the light', async () => {
+    const ink = await drawInkOver(`${drawPuppy()}<circle cx="102" cy="98" r="1.5" fill="white"/>`);
+
+    expect(isPointInPolygon({ x: 102, y: 98 }, flattenMarks(ink))).toBe(false);
   });
 
-  it('is given no mouth where a border already draws one', async () => {
-    expect(
-      (
-        await drawInkOver(
-          drawPuppy(),
-          buildLabelGrid(256, (_x, y) => Number(y > 165)),
-        )
-      ).featureLines,
-    ).toEqual([]);
+  it('has no ink on a pale iris', async () => {
+    expect(isPointInPolygon({ x: 64, y: 100 }, flattenMarks(await drawInkOver(drawCat())))).toBe(false);
+  });
+});
+
+describe('a short dark stroke', () => {
+  const svgElements = `${drawPuppy()}<path d="M122 175h12" stroke="black" stroke-width="2"/>`;
+
+  it('is drawn away from borders', async () => {
+    expect(isPointInPolygon({ x: 128, y: 175 }, flattenMarks(await drawInkOver(svgElements)))).toBe(true);
+  });
+
+  it('is left out where a border follows it', async () => {
+    const grid = buildLabelGrid(256, (_x, y) => Number(y > 175));
+
+    expect(isPointInPolygon({ x: 128, y: 175 }, flattenMarks(await drawInkOver(svgElements, grid)))).toBe(false);
   });
 });

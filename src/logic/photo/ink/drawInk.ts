@@ -1,58 +1,46 @@
+import { meanBy } from 'es-toolkit';
+
 import type { Subpath } from '../../geometry/pathData';
 import type { PhotoAnalysis } from '../analysis/analysePhoto';
-import { createCircle, getCellsInEllipse } from '../ellipse';
-import { convertFromFaceCoordinates, getEyeDistance } from '../faces/face';
-import type { Animal, Subject } from '../faces/subjects';
+import type { DarkMark } from '../marks/darkMarks';
 import type { CurvedBorder } from '../outlines/fitStroke';
-import { getFixedRegions } from '../regions/subjectRegions';
+import { getCellsInRing } from '../regions/faceRegions';
 
 import { blockAroundLines, blockCells, createBlockedCells, type BlockedCells } from './blockedCells';
 import { traceDetailLines } from './detailLines';
-import { drawAnimal, drawAnimalMouth } from './drawAnimal';
+import { drawDarkMark } from './drawDarkMark';
 import { drawPerson } from './drawPerson';
 
 /** The non-fillable artwork of a page, in cells. */
 export interface Ink {
   solidMarks: Subpath[];
-  /** Lines that belong to a face. */
-  featureLines: Subpath[];
   /** Lines that may be left out. Each lies within one region. */
   detailLines: Subpath[];
 }
 
-/** In face coordinates. Beside small eyes, lines of fur here would read as wrinkles. */
-const FEATURE_AREA = { y: 0.3, radius: 0.75 };
+const MAX_LUMP_CELLS = 50;
+const MIN_LUMP_BORDER_SHARE = 0.85;
+/** Faint lines of fur around the eyes would read as wrinkles. */
+const NEAR_SPOT_LINE_WEIGHT = 0.35;
 
-function getFeatureCells({ face }: Animal, stride: number): number[] {
-  const centre = convertFromFaceCoordinates(face, 0, FEATURE_AREA.y);
-  return getCellsInEllipse(createCircle(centre, FEATURE_AREA.radius * getEyeDistance(face)), stride);
+/** A short stroke along a border would only look like a lump in the line. */
+function isLumpOnBorder({ cells, spot }: DarkMark, { isBlocked }: BlockedCells): boolean {
+  return !spot && cells.length <= MAX_LUMP_CELLS && meanBy(cells, (index) => isBlocked[index]) >= MIN_LUMP_BORDER_SHARE;
 }
 
-function blockFaces(blockedCells: BlockedCells, subjects: Subject[]): void {
-  const { stride } = blockedCells;
-  getFixedRegions(subjects, stride).forEach((cells) => blockCells(blockedCells, cells));
-  for (const subject of subjects) {
-    if (subject.kind === 'animal' && subject.irises.length === 0) {
-      blockCells(blockedCells, getFeatureCells(subject, stride));
-    }
-  }
-}
-
-/** Draws faces, then detail lines. Each keeps clear of the borders and of whatever came before it. */
+/** Draws faces and dark marks, then detail lines that keep clear of those and of the borders. */
 export function drawInk(borders: CurvedBorder[], analysis: PhotoAnalysis): Ink {
-  const { subjects, getSalience } = analysis;
-  const blockedCells = createBlockedCells(analysis.colours.stride);
+  const { people, contours, getSalience, isNearSpot } = analysis;
+  const { stride } = analysis.colours;
+  const blockedCells = createBlockedCells(stride);
   blockAroundLines(blockedCells, borders);
 
-  const solidMarks = subjects.flatMap((subject) =>
-    subject.kind === 'person' ? drawPerson(subject) : drawAnimal(subject),
-  );
-  const featureLines = subjects.flatMap((subject) =>
-    subject.kind === 'animal' ? drawAnimalMouth(subject, blockedCells) : [],
-  );
-  blockAroundLines(blockedCells, solidMarks.concat(featureLines));
-  blockFaces(blockedCells, subjects);
+  const darkMarks = analysis.darkMarks.filter((mark) => !isLumpOnBorder(mark, blockedCells));
+  const solidMarks = people.flatMap(drawPerson).concat(darkMarks.flatMap(drawDarkMark));
+  blockAroundLines(blockedCells, solidMarks);
+  darkMarks.forEach(({ cells }) => blockCells(blockedCells, cells));
+  people.forEach(({ outline }) => blockCells(blockedCells, getCellsInRing(outline, stride)));
 
-  const detailLines = traceDetailLines(analysis.contours, blockedCells, getSalience);
-  return { solidMarks, featureLines, detailLines };
+  const getLineSalience = (index: number) => getSalience(index) * (isNearSpot[index] ? NEAR_SPOT_LINE_WEIGHT : 1);
+  return { solidMarks, detailLines: traceDetailLines(contours, blockedCells, getLineSalience) };
 }

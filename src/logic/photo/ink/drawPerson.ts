@@ -5,7 +5,7 @@ import { transformSubpath } from '../../geometry/transform';
 import type { Arc } from '../faces/arcFitting';
 import { convertFromFaceCoordinates, getEyeDistance } from '../faces/face';
 import type { Landmarks } from '../faces/landmarks';
-import type { Person } from '../faces/subjects';
+import type { Person } from '../faces/people';
 
 import { drawLens, drawStroke, placeShape } from './penShapes';
 

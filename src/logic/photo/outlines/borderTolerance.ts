@@ -5,9 +5,9 @@ import { getCellIndex } from '../grid';
 
 import type { ToleranceMap } from './fitStroke';
 
-const TIGHT_TOLERANCE_CELLS = 1.1;
-const LOOSE_TOLERANCE_CELLS = 2.8;
-const EDGE_SUPPORT = { worst: 0.05, best: 0.5 };
+const TIGHT_TOLERANCE_CELLS = 1.05;
+const LOOSE_TOLERANCE_CELLS = 3.2;
+const EDGE_SUPPORT = { worst: 0.15, best: 0.8 };
 const EDGE_MAGNITUDE = { worst: 12, best: 24 };
 
 /** A border on a real edge is redrawn closely. One that only divides a gradient is free to become a flowing curve. */

@@ -3,10 +3,10 @@ import type { Point } from '../../../types/geometry';
 const SHORT_ARM_POINTS = 4;
 const LONG_ARM_POINTS = 10;
 const MIN_CORNER_SPACING_POINTS = 7;
-/** The cosine of a turn of 58°. */
-const MAX_CORNER_COSINE = 0.53;
+/** The cosine of a turn of 70°. */
+const MAX_CORNER_COSINE = 0.34;
 /** At a corner, short arms turn about as far as long ones. On a tight curve they turn less than half as far. */
-const MIN_SHORT_TO_LONG_TURN_RATIO = 0.66;
+const MIN_SHORT_TO_LONG_TURN_RATIO = 0.72;
 
 /** Returns the cosine of the change of direction at `vertex`: 1 for straight on, -1 for a reversal. */
 export function getTurnCosine(previous: Point, vertex: Point, next: Point): number {

@@ -14,10 +14,10 @@ export interface IndexRange {
 }
 
 // Lengths and distances are in multiples of the tolerance.
-const MAX_WOBBLE = 1.5;
+const MAX_WOBBLE = 1.2;
 const MIN_RUN_LENGTH = 22;
 /** A run from corner to corner may be shorter than one within a curve. */
-const MIN_WHOLE_RUN_LENGTH = 13;
+const MIN_WHOLE_RUN_LENGTH = 17;
 /** An arc, however shallow, lies to one side of its chord. The first limit of that offset is relative to the chord. */
 const MAX_BOW_RATIO = 0.008;
 const MAX_BOW = 0.35;

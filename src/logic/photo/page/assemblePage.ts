@@ -4,42 +4,35 @@ import type { Point } from '../../../types/geometry';
 import type { ColouringPage } from '../../../types/lineArt';
 import { getLabAt } from '../../colour/lab';
 import { encodePathData, roundToGrid, type Subpath } from '../../geometry/pathData';
-import { createTransform, transformSubpath } from '../../geometry/transform';
-import type { PhotoAnalysis } from '../analysis/analysePhoto';
+import { transformSubpath } from '../../geometry/transform';
 import { getSampleIndices, GRID_SIZE, PAGE_UNITS_PER_CELL } from '../grid';
-import type { Ink } from '../ink/drawInk';
-import { getNodeAt, type RegionGraph } from '../regions/regionGraph';
-import { findFixedNodes } from '../regions/subjectRegions';
+import { drawBoldBorders, type Artwork } from '../ink/boldBorders';
+import { findFaceNodes } from '../regions/faceRegions';
+import { getNodeAt } from '../regions/regionGraph';
 
 import { choosePalette, type RegionColours } from './palette';
 import { nameRegions } from './regionNames';
-import type { RegionShape } from './regionShapes';
-
-interface PageParts {
-  shapes: RegionShape[];
-  ink: Ink;
-  graph: RegionGraph;
-  analysis: PhotoAnalysis;
-}
 
 /** Skin in the colour of something else is the most conspicuous error that a palette can make. */
 const FACE_IMPORTANCE = 6;
 
-const convertToPage = createTransform({ scale: PAGE_UNITS_PER_CELL });
+function convertToPage({ x, y }: Point): Point {
+  return { x: x * PAGE_UNITS_PER_CELL, y: y * PAGE_UNITS_PER_CELL };
+}
 
 function encodeInPageUnits(subpaths: Subpath[]): string {
   return encodePathData(subpaths.map((subpath) => transformSubpath(subpath, convertToPage)));
 }
 
-/** The features of a face that is partly outside the photo would otherwise leave the page. */
+/** Ribbons at the frame, and a face that is partly outside the photo, would otherwise leave the page. */
 function encodeInk(subpaths: Subpath[]): string {
-  const clampToGrid = ({ x, y }: Point) => ({ x: clamp(x, 0, GRID_SIZE), y: clamp(y, 0, GRID_SIZE) });
-  return encodeInPageUnits(subpaths.map((subpath) => transformSubpath(subpath, clampToGrid)));
+  const clampToPage = ({ x, y }: Point) => convertToPage({ x: clamp(x, 0, GRID_SIZE), y: clamp(y, 0, GRID_SIZE) });
+  return encodePathData(subpaths.map((subpath) => transformSubpath(subpath, clampToPage)));
 }
 
-function sampleRegionColours({ shapes, graph, analysis }: PageParts): RegionColours[] {
-  const { colours, subjects } = analysis;
-  const faceNodes = findFixedNodes(graph, subjects);
+function sampleRegionColours({ shapes, graph, analysis }: Artwork): RegionColours[] {
+  const { colours, people } = analysis;
+  const faceNodes = findFaceNodes(graph, people);
   const coloursByNode = new Map(
     shapes.map(({ node }) => {
       const importance = faceNodes.includes(node) ? FACE_IMPORTANCE : Math.sqrt(node.salienceSum / node.area);
@@ -56,9 +49,9 @@ function sampleRegionColours({ shapes, graph, analysis }: PageParts): RegionColo
  * Scales the artwork to the page, and colours and names the regions. They run from top to bottom for screen
  * readers.
  */
-export function assemblePage(parts: PageParts): ColouringPage {
-  const shapes = sortBy(parts.shapes, [({ labelPoint }) => labelPoint.y]);
-  const palette = choosePalette(sampleRegionColours({ ...parts, shapes }));
+export function assemblePage(artwork: Artwork): ColouringPage {
+  const shapes = sortBy(artwork.shapes, [({ labelPoint }) => labelPoint.y]);
+  const palette = choosePalette(sampleRegionColours({ ...artwork, shapes }));
   const placements = shapes.map(({ labelPoint, node }) => ({
     labelPoint: roundToGrid(convertToPage(labelPoint)),
     areaFraction: node.area / GRID_SIZE ** 2,
@@ -73,9 +66,9 @@ export function assemblePage(parts: PageParts): ColouringPage {
     inscribedRadius: round(inscribedRadius * PAGE_UNITS_PER_CELL, 1),
     name: names[index],
   }));
-  const detailPathD = encodeInk(shapes.flatMap(({ detailLines }) => detailLines).concat(parts.ink.featureLines));
+  const detailPathD = encodeInk(shapes.flatMap(({ detailLines }) => detailLines));
   return {
-    lineArt: { regions, detailPathD, solidPathD: encodeInk(parts.ink.solidMarks) },
+    lineArt: { regions, detailPathD, solidPathD: encodeInk(artwork.ink.solidMarks.concat(drawBoldBorders(artwork))) },
     colours: palette.colours,
   };
 }

@@ -1,10 +1,11 @@
-import { sumBy } from 'es-toolkit';
+import { groupBy, range, sumBy } from 'es-toolkit';
 
 import { PALETTE_SIZE, type HexColour } from '../../../types/palette';
 import { convertLabToHex, getChroma, getDeltaE, type Lab } from '../../colour/lab';
-import { getMeanColour } from '../colourClusters';
+import { findNearestColourIndex, getMeanColour, type WeightedColour } from '../colourClusters';
 
 import { mergeColourClusters } from './mergeColourClusters';
+import { enhanceSwatch, scaleChroma } from './swatchEnhancement';
 import { separateSwatches } from './swatchSeparation';
 
 export interface RegionColours {
@@ -28,14 +29,8 @@ const VIVID_CHROMA = 50;
 /** The eye tells apart near-greys better than strong colours. Above about this chroma, differences are compressed. */
 const CHROMA_KNEE = 35;
 const NEAR_GREY_CHROMA_SCALE = 1.5;
-/** Averaging greys a colour; this restores some of what the eye sees in the photo. */
-const SWATCH_CHROMA_SCALE = 1.1;
 const MEDIAN_ITERATION_COUNT = 2;
 const CLUSTER_LIMITS = { minClusterCount: 5, maxClusterCount: PALETTE_SIZE, minDeltaE: 7 };
-
-function scaleChroma({ lightness, a, b }: Lab, factor: number): Lab {
-  return { lightness, a: a * factor, b: b * factor };
-}
 
 /** Approximates the geometric median (Weiszfeld's algorithm), which shadows and highlights muddy less than the mean. */
 function getMedianColour(colours: Lab[]): Lab {
@@ -51,6 +46,12 @@ function compressChroma(colour: Lab): Lab {
   return scaleChroma(colour, (NEAR_GREY_CHROMA_SCALE * Math.log1p(relativeChroma)) / relativeChroma);
 }
 
+/** Merging never revisits a choice, so this moves each point to the cluster whose centre ended up nearest. */
+function refineClusters(clusters: number[][], points: WeightedColour[]): number[][] {
+  const centres = clusters.map((indices) => getMeanColour(indices.map((index) => points[index])));
+  return Object.values(groupBy(range(points.length), (index) => findNearestColourIndex(centres, points[index].colour)));
+}
+
 /** Clusters the regions by colour into `PALETTE_SIZE` distinguishable swatches. */
 export function choosePalette(regions: RegionColours[]): PhotoPalette {
   const regionColours = regions.map(({ samples }) => getMedianColour(samples));
@@ -58,7 +59,7 @@ export function choosePalette(regions: RegionColours[]): PhotoPalette {
     colour: compressChroma(regionColours[index]),
     weight: importance * samples.length ** AREA_EXPONENT * (1 + getChroma(regionColours[index]) / VIVID_CHROMA),
   }));
-  const clusters = mergeColourClusters(points, CLUSTER_LIMITS);
+  const clusters = refineClusters(mergeColourClusters(points, CLUSTER_LIMITS), points);
 
   const swatches = separateSwatches(
     clusters.map((regionIndices) => {
@@ -67,7 +68,7 @@ export function choosePalette(regions: RegionColours[]): PhotoPalette {
         weight: regions[index].importance * regions[index].samples.length,
       }));
       return {
-        colour: scaleChroma(getMeanColour(members), SWATCH_CHROMA_SCALE),
+        colour: enhanceSwatch(getMeanColour(members)),
         weight: sumBy(members, ({ weight }) => weight),
       };
     }),

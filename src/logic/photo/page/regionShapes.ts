@@ -1,9 +1,12 @@
 import { partition } from 'es-toolkit';
 
+import type { Point } from '../../../types/geometry';
 import { findLabel, type Label } from '../../geometry/labelPoint';
 import { flattenSubpath, type Subpath } from '../../geometry/pathData';
 import {
   convertRingToPolyline,
+  doBoundsOverlap,
+  getBounds,
   getPolygonArea,
   getSignedArea,
   isPointInPolygon,
@@ -11,7 +14,7 @@ import {
   type Polyline,
   type Ring,
 } from '../../geometry/polygon';
-import { getCellIndex, GRID_SIZE, PAGE_UNITS_PER_CELL } from '../grid';
+import { getNearestCellIndex, GRID_SIZE, PAGE_UNITS_PER_CELL } from '../grid';
 import type { Ink } from '../ink/drawInk';
 import type { CurvedBorder } from '../outlines/fitStroke';
 import { assembleRings } from '../outlines/rings';
@@ -33,19 +36,20 @@ const FLATTENING_TOLERANCE_CELLS = 0.12;
 /** Allows for flattening, and for rounding the path data. */
 const MIN_RADIUS_CELLS = MIN_INSCRIBED_RADIUS / PAGE_UNITS_PER_CELL + 1.5 * FLATTENING_TOLERANCE_CELLS;
 /** The label point of a large region need not be exact: the precision is this fraction of the root of the area. */
-const LABEL_PRECISION_RATIO = 0.035;
+const LABEL_PRECISION_RATIO = 0.05;
 
 function flattenOutline(subpath: Subpath): Ring {
   return flattenSubpath(subpath, FLATTENING_TOLERANCE_CELLS);
 }
 
-function findClearLabel(polygon: Polygon, lines: Polyline[], markRings: Ring[]): Label | null {
-  // A mark that starts in another region may still reach into this one.
-  const [solidMarks, otherMarks] = partition(markRings, (ring) => isPointInPolygon(ring[0], polygon));
+/** `solidMarks` start inside `polygon`. `otherMarks` start in another region, but may reach into this one. */
+function findClearLabel(polygon: Polygon, lines: Polyline[], [solidMarks, otherMarks]: Ring[][]): Label | null {
   const detailLines = lines.concat(otherMarks.map(convertRingToPolyline));
   const precision = LABEL_PRECISION_RATIO * Math.sqrt(getPolygonArea(polygon));
   const label = findLabel(polygon, { detailLines, solidMarks, precision });
-  return label.inscribedRadius >= MIN_RADIUS_CELLS && !isPointInPolygon(label.labelPoint, markRings) ? label : null;
+  const isClear =
+    isPointInPolygon(label.labelPoint, polygon) && !isPointInPolygon(label.labelPoint, solidMarks.concat(otherMarks));
+  return isClear && label.inscribedRadius >= MIN_RADIUS_CELLS ? label : null;
 }
 
 /**
@@ -53,8 +57,9 @@ function findClearLabel(polygon: Polygon, lines: Polyline[], markRings: Ring[]):
  * lines and, if that is not enough, is merged into a neighbour in `graph`.
  */
 export function createRegionShapes(graph: RegionGraph, borders: CurvedBorder[], ink: Ink): RegionShape[] {
-  const markRings = ink.solidMarks.map(flattenOutline);
-  const featureLines = ink.featureLines.map(flattenOutline);
+  const marks = ink.solidMarks.map(flattenOutline).map((ring) => ({ ring, bounds: getBounds(ring) }));
+  const getOwner = (point: Point) => getNodeAt(graph, getNearestCellIndex(point, graph.stride));
+  const lines = ink.detailLines.map((line) => ({ line, owner: getOwner(line.curves[0][0]) }));
 
   const createShape = (node: RegionNode): RegionShape | null => {
     const labels = new Set(graph.nodes.flatMap((part, label) => (getSurvivor(part) === node ? label : [])));
@@ -63,13 +68,14 @@ export function createRegionShapes(graph: RegionGraph, borders: CurvedBorder[], 
     if (getPolygonArea(polygon) < MIN_AREA_CELLS) {
       return null;
     }
+    const regionBounds = getBounds(polygon[0]);
+    const nearbyRings = marks.filter(({ bounds }) => doBoundsOverlap(bounds, regionBounds)).map(({ ring }) => ring);
+    const markGroups = partition(nearbyRings, (ring) => getOwner(ring[0]) === node);
     const placeLabel = (detailLines: Subpath[]): RegionShape | null => {
-      const label = findClearLabel(polygon, featureLines.concat(detailLines.map(flattenOutline)), markRings);
+      const label = findClearLabel(polygon, detailLines.map(flattenOutline), markGroups);
       return label && { ...label, node, rings, detailLines };
     };
-    const ownLines = ink.detailLines.filter(
-      ({ curves }) => getNodeAt(graph, getCellIndex(curves[0][0], graph.stride)) === node,
-    );
+    const ownLines = lines.filter(({ owner }) => getSurvivor(owner) === node).map(({ line }) => line);
     return placeLabel(ownLines) ?? (ownLines.length > 0 ? placeLabel([]) : null);
   };
 

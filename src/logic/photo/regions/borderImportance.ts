@@ -1,5 +1,6 @@
 import type { PhotoAnalysis } from '../analysis/analysePhoto';
-import { getMaterialDifference, isShadeOf } from '../material';
+import { scoreCue } from '../cues';
+import { getMaterialDifference, isSameMaterial, isShadeOf } from '../material';
 
 import { getThickness, type RegionEdge } from './regionGraph';
 
@@ -7,28 +8,33 @@ import { getThickness, type RegionEdge } from './regionGraph';
 interface BorderContext {
   difference: number;
   salience: number;
-  /** Both sides could be the skin or coat of one subject. */
+  /** Both sides could be the skin of one person. */
   isOnSkin: boolean;
 }
 
-const CONTOUR_WEIGHT = 1.45;
-const MIN_SUPPORT = 0.03;
-const SUPPORT_EXPONENT = 1.5;
+const CONTOUR_WEIGHT = 5.6;
+const MIN_SUPPORT = 0.01;
+const SUPPORT_EXPONENT = 2;
 const SKIN_SUPPORT_EXPONENT = 2.6;
 const CONTOUR_AREA_LIMIT_CELLS = 500;
-const CONTOUR_SALIENCE_EXPONENT = 0.4;
+const CONTOUR_SALIENCE_EXPONENT = 0.55;
 
-const POSTER_WEIGHT = 0.031;
+const POSTER_WEIGHT = 0.03;
 const SKIN_POSTER_WEIGHT = 0.007;
 /** Colours this close end up with one swatch, so a border between them adds nothing to the filled page. */
 const SAME_SWATCH_DIFFERENCE = 3;
 const POSTER_AREA_LIMIT_CELLS = 6000;
 const POSTER_AREA_EXPONENT = 0.65;
-const POSTER_SALIENCE_EXPONENT = 0.2;
+const POSTER_SALIENCE_EXPONENT = 0.3;
 /** A border longer than the perimeter of a square of the smaller area is winding, and counts for less. */
 const SQUARE_PERIMETER_RATIO = 4;
 /** Inside regions with this mean gradient, such as fur or grass, a colour difference counts half. */
 const TEXTURE_MAGNITUDE = 6;
+
+const EDGE_TO_TEXTURE_RATIO = { worst: 0.7, best: 2.1 };
+const MAX_SHADING_MAGNITUDE = 12;
+const SHADING_SUPPORT = { worst: 0.9, best: 0.4 };
+const SHADING_DISCOUNT = 0.92;
 
 /** Regions thinner than this on average are usually highlights, shadows or ragged texture. */
 const FULL_THICKNESS_CELLS = 4;
@@ -63,16 +69,37 @@ function getPosterValue(
   );
 }
 
+/** Inside grass or a patterned cloth, a border is no stronger than the edges on either side of it. */
+function getDistinctness({ first, second, length, gradientSum }: RegionEdge): number {
+  const texture = Math.min(first.gradientSum / first.area, second.gradientSum / second.area);
+  return scoreCue(gradientSum / length / texture, EDGE_TO_TEXTURE_RATIO);
+}
+
+/** Shading that is outlined beside an eye or a nose reads as a scar. */
+function getShadingFactor({ first, second, length, lengthNearSpots, supportSum, gradientSum }: RegionEdge): number {
+  const isShading =
+    lengthNearSpots > 0 && gradientSum / length < MAX_SHADING_MAGNITUDE && isSameMaterial(first.colour, second.colour);
+  return isShading
+    ? 1 - SHADING_DISCOUNT * Math.sqrt(lengthNearSpots / length) * scoreCue(supportSum / length, SHADING_SUPPORT)
+    : 1;
+}
+
 /** Returns how much the page would lose without this border. */
-export function getBorderImportance(edge: RegionEdge, { lightnessGain, skinColours }: PhotoAnalysis): number {
+export function getBorderImportance(edge: RegionEdge, { lightnessGain, people }: PhotoAnalysis): number {
   const { first, second } = edge;
   const context = {
     difference: getMaterialDifference(first.colour, second.colour, Math.sqrt(lightnessGain)),
     salience: Math.max(first.salienceSum / first.area, second.salienceSum / second.area),
-    isOnSkin: skinColours.some(
-      (skinColour) => isShadeOf(first.colour, skinColour) && isShadeOf(second.colour, skinColour),
+    isOnSkin: people.some(
+      ({ skinColour }) => isShadeOf(first.colour, skinColour) && isShadeOf(second.colour, skinColour),
     ),
   };
   const fullness = Math.min(getThickness(first) / FULL_THICKNESS_CELLS, getThickness(second) / FULL_THICKNESS_CELLS, 1);
-  return fullness * fullness * (getContourValue(edge, context) + getPosterValue(edge, context));
+  return (
+    fullness *
+    fullness *
+    getDistinctness(edge) *
+    getShadingFactor(edge) *
+    (getContourValue(edge, context) + getPosterValue(edge, context))
+  );
 }

@@ -4,7 +4,7 @@ import type { LabelGrid } from '../grid';
 import { findRuns, forEachBorderSide } from '../runs';
 
 /** One pass for each value: the distance between the voters of a 5 × 5 window. */
-const VOTER_SPACINGS_CELLS = [3, 2, 2, 1];
+const VOTER_SPACINGS_CELLS = [3, 2, 1];
 /** A border with this much contour support is already where it should be. */
 const FIXED_SUPPORT = 0.5;
 const VOTES_PER_DELTA_E = 0.12;

@@ -15,7 +15,7 @@ export interface MergeLimits {
 }
 
 const TYPICAL_REGION_COUNT = 35;
-const CROWDING_EXPONENT = 0.35;
+const CROWDING_EXPONENT = 0.7;
 /** A queued importance goes stale as regions grow. An entry is queued again if its importance rose by this factor. */
 const STALE_IMPORTANCE_RATIO = 1.03;
 

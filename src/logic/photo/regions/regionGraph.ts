@@ -24,6 +24,7 @@ export interface RegionEdge {
   length: number;
   gradientSum: number;
   supportSum: number;
+  lengthNearSpots: number;
 }
 
 /** A region adjacency graph. Merging changes it in place. */
@@ -72,7 +73,7 @@ function addRun(node: RegionNode, { startIndex, endIndex }: Run, analysis: Photo
 function getOrCreateEdge(first: RegionNode, second: RegionNode): RegionEdge {
   let edge = first.edges.get(second);
   if (!edge) {
-    edge = { first, second, length: 0, gradientSum: 0, supportSum: 0 };
+    edge = { first, second, length: 0, gradientSum: 0, supportSum: 0, lengthNearSpots: 0 };
     first.edges.set(second, edge);
     second.edges.set(first, edge);
   }
@@ -81,7 +82,7 @@ function getOrCreateEdge(first: RegionNode, second: RegionNode): RegionEdge {
 
 export function buildRegionGraph(grid: LabelGrid, analysis: PhotoAnalysis): RegionGraph {
   const { stride, labels, labelCount } = grid;
-  const { gradientMagnitudes, contourSupport } = analysis;
+  const { gradientMagnitudes, contourSupport, isNearSpot } = analysis;
   const runs = findRuns(grid);
   const nodes = Array.from({ length: labelCount }, createNode);
   runs.forEach((run) => addRun(nodes[run.label], run, analysis));
@@ -92,6 +93,7 @@ export function buildRegionGraph(grid: LabelGrid, analysis: PhotoAnalysis): Regi
     edge.second.perimeter++;
     edge.gradientSum += Math.max(gradientMagnitudes[firstCell], gradientMagnitudes[secondCell]);
     edge.supportSum += Math.max(contourSupport[firstCell], contourSupport[secondCell]);
+    edge.lengthNearSpots += isNearSpot[firstCell];
   });
   return { stride, labels, runs, nodes };
 }
@@ -105,7 +107,7 @@ export function mergeNode(source: RegionNode, target: RegionNode): RegionEdge[] 
   target.gradientSum += source.gradientSum;
 
   const changedEdges: RegionEdge[] = [];
-  source.edges.forEach(({ length, gradientSum, supportSum }, neighbour) => {
+  source.edges.forEach(({ length, gradientSum, supportSum, lengthNearSpots }, neighbour) => {
     neighbour.edges.delete(source);
     if (neighbour === target) {
       target.perimeter -= length;
@@ -115,6 +117,7 @@ export function mergeNode(source: RegionNode, target: RegionNode): RegionEdge[] 
     edge.length += length;
     edge.gradientSum += gradientSum;
     edge.supportSum += supportSum;
+    edge.lengthNearSpots += lengthNearSpots;
     target.perimeter += length;
     changedEdges.push(edge);
   });

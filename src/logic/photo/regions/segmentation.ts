@@ -1,22 +1,26 @@
 import { MAX_REGION_COUNT } from '../../../types/lineArt';
 import type { PhotoAnalysis } from '../analysis/analysePhoto';
 import { GRID_SIZE, type LabelGrid } from '../grid';
+import { getSpots } from '../marks/darkMarks';
 import { assertRegionCount } from '../rejection';
 
+import { findFaceNodes, paintFaceRegions } from './faceRegions';
 import { isHalo } from './halos';
 import { applyMajorityFilter } from './majorityFilter';
 import { mergeRegionsWhere, mergeWeakBorders, type MergeLimits } from './merging';
 import { removeNarrowParts } from './narrowParts';
 import { buildRegionGraph, convertGraphToGrid, getSurvivors, type RegionGraph } from './regionGraph';
-import { findFixedNodes, getInkedCells, paintFixedRegions } from './subjectRegions';
+import { flattenSpotSurrounds } from './spotSurrounds';
 import { findSeeds, floodFromSeeds } from './watershed';
 
 /** Lenient, because tidying the shapes removes regions too. */
-const DRAFT_LIMITS: MergeLimits = { minImportance: 17, minRegionCount: 40, maxRegionCount: 200 };
+const DRAFT_LIMITS: MergeLimits = { minImportance: 7, minRegionCount: 60, maxRegionCount: 200 };
 /** `minRegionCount` leaves room for regions that turn out too thin once their outlines are smoothed. */
-const FINAL_LIMITS: MergeLimits = { minImportance: 24, minRegionCount: 14, maxRegionCount: MAX_REGION_COUNT };
+const FINAL_LIMITS: MergeLimits = { minImportance: 13, minRegionCount: 20, maxRegionCount: MAX_REGION_COUNT };
 /** A little over 0.1 % of the page, because smoothing shrinks a small region. */
 const MIN_AREA_CELLS = 0.0013 * GRID_SIZE ** 2;
+/** The regions under a larger mark are kept, because they also divide the areas that it encloses. */
+const MAX_CLEARED_MARK_CELLS = 150;
 
 /** Splits the photo into hundreds of pieces along its edges, and merges them into rough regions. */
 export function draftRegions(analysis: PhotoAnalysis): RegionGraph {
@@ -28,12 +32,16 @@ export function draftRegions(analysis: PhotoAnalysis): RegionGraph {
   return graph;
 }
 
-/** Rounds ragged borders, removes narrow parts, and clears the areas where faces will be drawn. */
+/** Rounds ragged borders, removes narrow parts, and clears the areas where faces and dark marks will be drawn. */
 export function tidyRegions(draft: RegionGraph, analysis: PhotoAnalysis): LabelGrid {
   const regionColours = getSurvivors(draft).map(({ colour }) => colour);
   const roundedGrid = applyMajorityFilter(convertGraphToGrid(draft), regionColours, analysis);
-  const inkedCells = analysis.subjects.flatMap((subject) => getInkedCells(subject, draft.stride));
-  const grid = removeNarrowParts(paintFixedRegions(roundedGrid, analysis.subjects), inkedCells);
+  const spots = getSpots(analysis.darkMarks);
+  const flattenedGrid = flattenSpotSurrounds(roundedGrid, regionColours, spots);
+  const inkedCells = analysis.darkMarks.flatMap(({ cells, spot }) =>
+    spot || cells.length <= MAX_CLEARED_MARK_CELLS ? cells : [],
+  );
+  const grid = removeNarrowParts(paintFaceRegions(flattenedGrid, analysis.people), inkedCells);
   assertRegionCount(grid.labelCount);
   return grid;
 }
@@ -41,7 +49,7 @@ export function tidyRegions(draft: RegionGraph, analysis: PhotoAnalysis): LabelG
 /** Merges tidied regions until all are large and important enough, and there are at most `MAX_REGION_COUNT`. */
 export function selectRegions(grid: LabelGrid, analysis: PhotoAnalysis): LabelGrid {
   const graph = buildRegionGraph(grid, analysis);
-  for (const node of findFixedNodes(graph, analysis.subjects)) {
+  for (const node of findFaceNodes(graph, analysis.people)) {
     node.isProtected = true;
   }
   mergeRegionsWhere(graph, (node) => node.area < MIN_AREA_CELLS || (!node.isProtected && isHalo(node)));

@@ -5,7 +5,7 @@ import { createLabels, UNASSIGNED_LABEL, type LabelGrid } from '../grid';
 const EDGE_GRADIENT_RATIO = 1.15;
 const EDGE_GRADIENT_OFFSET = 1;
 /** The count bounds the time that merging takes on a photo full of texture. */
-const SEED_LIMITS = { minArea: 2, maxCount: 1400 };
+const SEED_LIMITS = { minArea: 2, maxCount: 1000 };
 const LEVELS_PER_DELTA_E = 2;
 const MAX_LEVEL = 255;
 

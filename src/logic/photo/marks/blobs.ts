@@ -1,0 +1,46 @@
+import type { ScalarField } from './isolines';
+
+/** A cell just outside a blob. */
+export interface RimCell {
+  index: number;
+  /** The index step that leads away from the blob. */
+  outwardOffset: number;
+}
+
+/** A 4-connected area in which a field is above its level. */
+export interface FieldBlob {
+  cells: number[];
+  /** One entry for each cell side of the perimeter. */
+  rim: RimCell[];
+}
+
+export function findBlobs({ stride, values, level }: ScalarField): FieldBlob[] {
+  const offsets = [-stride, 1, stride, -1];
+  const isVisited = new Uint8Array(values.length);
+
+  const growBlob = (startIndex: number): FieldBlob => {
+    const cells = [startIndex];
+    const rim: RimCell[] = [];
+    isVisited[startIndex] = 1;
+    for (let position = 0; position < cells.length; position++) {
+      for (let side = 0; side < offsets.length; side++) {
+        const index = cells[position] + offsets[side];
+        if (values[index] <= level) {
+          rim.push({ index, outwardOffset: offsets[side] });
+        } else if (!isVisited[index]) {
+          isVisited[index] = 1;
+          cells.push(index);
+        }
+      }
+    }
+    return { cells, rim };
+  };
+
+  const blobs: FieldBlob[] = [];
+  for (let index = 0; index < stride * stride; index++) {
+    if (values[index] > level && !isVisited[index]) {
+      blobs.push(growBlob(index));
+    }
+  }
+  return blobs;
+}

@@ -1,0 +1,17 @@
+import { drawPortrait } from '../../../../test/photo/drawnPhotos';
+import { analyseDrawnPhoto, buildLabelGrid, getLabelAt } from '../../../../test/photo/grids';
+import { flattenPathData } from '../../geometry/pathData';
+
+import { getCellsInRing, paintFaceRegions } from './faceRegions';
+
+const HALVES = buildLabelGrid(256, (x) => Number(x > 128));
+
+it('lists the cells of a ring that are inside the photo', () => {
+  expect(getCellsInRing(flattenPathData('M-5-5H3V2H-5Z')[0], 12)).toEqual([13, 14, 15, 25, 26, 27]);
+});
+
+it('makes a face one region', async () => {
+  const grid = paintFaceRegions(HALVES, (await analyseDrawnPhoto(drawPortrait())).people);
+
+  expect([100, 156].map((x) => getLabelAt(grid, x, 125))).toEqual([2, 2]);
+});
