@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { pressControl, pressControls } from '../../test/app/actions';
-import { launchApp, type TestApp } from '../../test/app/launchApp';
+import { advanceTime, launchApp, type TestApp } from '../../test/app/launchApp';
 import { drawBlankPhoto, drawHighContrastPhoto } from '../../test/app/testPhotos';
 import type { EncodedImage } from '../../test/fakes/drawPng';
 import { listDrawingIds } from '../../test/storage/storeHelpers';
@@ -116,6 +117,19 @@ describe('temporary copies of the photo', () => {
     await pressControls(...labels);
 
     expect(app.services.imageFiles.listImageUris()).toEqual([]);
+  });
+
+  it('are deleted when the picker returns after the screen has closed', async () => {
+    const { imageFiles, photoLibrary } = app.services;
+    await pickPhoto(drawBlankPhoto());
+    jest
+      .spyOn(photoLibrary, 'pickPhoto')
+      .mockImplementation(() => delay(1000).then(() => imageFiles.addImage(drawBlankPhoto())));
+
+    await pressControls('Choose another', 'Close');
+    await advanceTime(1000);
+
+    expect(imageFiles.listImageUris()).toEqual([]);
   });
 
   it('are deleted after closing a failure that could be retried', async () => {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Button } from './Button';
@@ -11,6 +12,8 @@ interface Props {
   cancelLabel: string;
   confirmLabel: string;
   isConfirmDisabled?: boolean;
+  /** The action has started and can no longer be cancelled. */
+  isBusy?: boolean;
   errorMessage?: string | null;
   onCancel: () => void;
   onConfirm: () => void;
@@ -24,17 +27,18 @@ export function ConfirmDialog({
   cancelLabel,
   confirmLabel,
   isConfirmDisabled,
+  isBusy = false,
   errorMessage = null,
   onCancel,
   onConfirm,
   children,
 }: Props) {
   return (
-    <Dialog title={title} message={message} mascotPose="resting" onDismiss={onCancel}>
+    <Dialog title={title} message={message} mascotPose="resting" onDismiss={isBusy ? noop : onCancel}>
       {children}
       {errorMessage !== null && <ErrorBanner message={errorMessage} />}
-      <Button label={cancelLabel} onPress={onCancel} />
-      <TextButton label={confirmLabel} isDestructive isDisabled={isConfirmDisabled} onPress={onConfirm} />
+      <Button label={cancelLabel} isDisabled={isBusy} onPress={onCancel} />
+      <TextButton label={confirmLabel} isDestructive isDisabled={isBusy || isConfirmDisabled} onPress={onConfirm} />
     </Dialog>
   );
 }

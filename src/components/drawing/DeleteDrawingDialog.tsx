@@ -27,7 +27,7 @@ export function DeleteDrawingDialog({ drawingId, isFromPhoto = false, onClose }:
       }
       cancelLabel="Keep it"
       confirmLabel="Let it go"
-      isConfirmDisabled={deletion.isPending}
+      isBusy={deletion.isPending}
       errorMessage={deletion.isError ? "Couldn't delete this piece. Please try again." : null}
       onCancel={onClose}
       onConfirm={() => deletion.mutate(undefined, { onSuccess: leaveScreen })}

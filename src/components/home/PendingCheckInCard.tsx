@@ -50,7 +50,7 @@ export function PendingCheckInCard({ checkIn, today }: Props) {
           message="Your answers will be gone for good. Your streak may change."
           cancelLabel="Keep it"
           confirmLabel="Discard it"
-          isConfirmDisabled={discard.isPending}
+          isBusy={discard.isPending}
           errorMessage={discard.isError ? "Couldn't discard this check-in. Please try again." : null}
           onCancel={() => setIsDialogOpen(false)}
           onConfirm={() => discard.mutate(checkIn.id)}

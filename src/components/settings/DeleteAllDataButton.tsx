@@ -29,7 +29,8 @@ function DeleteAllDataDialog({ onClose }: { onClose: () => void }) {
       message="Every piece, check-in, palette and setting will be gone for good."
       cancelLabel="Keep my journal"
       confirmLabel="Delete everything"
-      isConfirmDisabled={!isDeleteConfirmed(typedText) || deletion.isPending}
+      isConfirmDisabled={!isDeleteConfirmed(typedText)}
+      isBusy={deletion.isPending}
       errorMessage={deletion.isError ? "Couldn't finish deleting. Please try again." : null}
       onCancel={onClose}
       onConfirm={() => deletion.mutate(undefined, { onSuccess: returnHome })}
