@@ -36,5 +36,5 @@ export async function convertPixels(rgbaPixels: Uint8Array, onStageEnd?: StageLi
   const graph = buildRegionGraph(grid, analysis);
   const shapes = createRegionShapes(graph, borders, ink);
   assertRegionCount(shapes.length);
-  return assemblePage({ borders, shapes, ink, graph, analysis });
+  return assemblePage({ shapes, ink, graph, analysis });
 }

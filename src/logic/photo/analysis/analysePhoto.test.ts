@@ -14,6 +14,6 @@ it('supports no border on the rim of an eye', async () => {
   expect(contourSupport[getCellIndex({ x: 106, y: 100 }, colours.stride)]).toBe(0);
 });
 
-it('finds no dark marks on the face of a person', async () => {
-  expect((await analyseDrawnPhoto(drawPortrait())).darkMarks).toEqual([]);
+it('finds no spots on the face of a person', async () => {
+  expect((await analyseDrawnPhoto(drawPortrait())).spots).toEqual([]);
 });

@@ -1,7 +1,9 @@
 import { createCircle, getCellsInEllipse } from '../ellipse';
+import { findCat, type Cat } from '../faces/cat';
 import { findPeople, type Person } from '../faces/people';
 import { UNASSIGNED_LABEL, type ColourGrid, type LabelGrid } from '../grid';
-import { findDarkMarks, getSpots, type DarkMark } from '../marks/darkMarks';
+import { findSpots } from '../marks/findSpots';
+import type { Spot } from '../marks/spots';
 import { getHeadCells } from '../regions/faceRegions';
 
 import { findContours, mapContourSupport, type Contour } from './contours';
@@ -23,8 +25,10 @@ export interface PhotoAnalysis {
   /** 1 in the area around a spot, which may be a face. */
   isNearSpot: Uint8Array;
   getSalience: SalienceEstimator;
-  darkMarks: DarkMark[];
+  /** Empty when there is a cat, whose features are already known. */
+  spots: Spot[];
   people: Person[];
+  cat: Cat | null;
 }
 
 const SPOT_MARGIN_CELLS = 3;
@@ -35,8 +39,8 @@ const MAX_SURROUND_CELLS = 40;
  * Stops each spot and its blurred rim from seeding regions or attracting borders, which would ring an eye, and fills
  * `isNearSpot`.
  */
-function maskSpots({ darkMarks, clusters, contourSupport, isNearSpot }: PhotoAnalysis): void {
-  for (const { x, y, radiusX, radiusY } of getSpots(darkMarks)) {
+function maskSpots({ spots, clusters, contourSupport, isNearSpot }: PhotoAnalysis): void {
+  for (const { x, y, radiusX, radiusY } of spots) {
     const area = { x, y, radiusX: radiusX + SPOT_MARGIN_CELLS, radiusY: radiusY + SPOT_MARGIN_CELLS };
     getCellsInEllipse(area, clusters.stride).forEach((index) => {
       clusters.labels[index] = UNASSIGNED_LABEL;
@@ -62,6 +66,7 @@ export function analysePhoto(colours: ColourGrid): PhotoAnalysis {
   const tables = createToneTables(brightenColours(colours, exposure));
   const getSalience = createSalienceEstimator(clusters, tables);
   const people = findPeople(tables);
+  const cat = people.length === 0 ? findCat(tables) : null;
   const headCells = people.flatMap((person) => getHeadCells(person, colours.stride));
   const analysis = {
     colours,
@@ -72,8 +77,9 @@ export function analysePhoto(colours: ColourGrid): PhotoAnalysis {
     contourSupport: mapContourSupport(contours, colours.stride),
     isNearSpot: new Uint8Array(colours.stride ** 2),
     getSalience,
-    darkMarks: findDarkMarks(tables, { gradientMagnitudes, getSalience, reservedCells: headCells }),
+    spots: cat ? [] : findSpots(tables, { gradientMagnitudes, getSalience, reservedCells: headCells }),
     people,
+    cat,
   };
   maskSpots(analysis);
   return analysis;

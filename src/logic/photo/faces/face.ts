@@ -2,7 +2,7 @@ import type { Point } from '../../../types/geometry';
 import { getDistance } from '../../geometry/point';
 
 /**
- * The eyes of a person, in cells, as seen on screen. They define face coordinates: the origin is between the
+ * The eyes of a person or pet, in cells, as seen on screen. They define face coordinates: the origin is between the
  * eyes, the eyes are at x = ±0.5, and y points to the mouth, which is near y = 1.1.
  */
 export interface Face {

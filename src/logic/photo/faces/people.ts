@@ -34,7 +34,7 @@ const JAW_POINTS = [
   { x: 0, y: 1.45 },
 ];
 
-function measureFaceColours(face: Face, colours: ColourGrid): FaceColours {
+export function measureFaceColours(face: Face, colours: ColourGrid): FaceColours {
   const getColour = ({ x, y }: Point) =>
     getLabAt(colours, getNearestCellIndex(convertFromFaceCoordinates(face, x, y), colours.stride));
   return {

@@ -71,16 +71,10 @@ describe('a pet', () => {
   });
 });
 
-describe('a short dark stroke', () => {
-  const svgElements = `${drawPuppy()}<path d="M122 175h12" stroke="black" stroke-width="2"/>`;
+it('gives the nose of a dog a catchlight', async () => {
+  expect(isPointInPolygon({ x: 131, y: 139 }, flattenMarks(await drawInkOver(drawPuppy())))).toBe(false);
+});
 
-  it('is drawn away from borders', async () => {
-    expect(isPointInPolygon({ x: 128, y: 175 }, flattenMarks(await drawInkOver(svgElements)))).toBe(true);
-  });
-
-  it('is left out where a border follows it', async () => {
-    const grid = buildLabelGrid(256, (_x, y) => Number(y > 175));
-
-    expect(isPointInPolygon({ x: 128, y: 175 }, flattenMarks(await drawInkOver(svgElements, grid)))).toBe(false);
-  });
+it('gives a cat three mouth lines and four whiskers', async () => {
+  expect((await drawInkOver(drawCat())).featureLines).toHaveLength(7);
 });

@@ -1,46 +1,42 @@
-import { meanBy } from 'es-toolkit';
-
 import type { Subpath } from '../../geometry/pathData';
 import type { PhotoAnalysis } from '../analysis/analysePhoto';
-import type { DarkMark } from '../marks/darkMarks';
+import { getCellsInEllipse } from '../ellipse';
 import type { CurvedBorder } from '../outlines/fitStroke';
+import { getCatFaceCells } from '../regions/catRegions';
 import { getCellsInRing } from '../regions/faceRegions';
 
-import { blockAroundLines, blockCells, createBlockedCells, type BlockedCells } from './blockedCells';
+import { blockAroundLines, blockCells, createBlockedCells } from './blockedCells';
 import { traceDetailLines } from './detailLines';
-import { drawDarkMark } from './drawDarkMark';
+import { drawCatMuzzle, drawCatPupils } from './drawCat';
 import { drawPerson } from './drawPerson';
+import { drawSpot } from './drawSpot';
 
 /** The non-fillable artwork of a page, in cells. */
 export interface Ink {
   solidMarks: Subpath[];
+  /** Lines that belong to a face. */
+  featureLines: Subpath[];
   /** Lines that may be left out. Each lies within one region. */
   detailLines: Subpath[];
 }
 
-const MAX_LUMP_CELLS = 50;
-const MIN_LUMP_BORDER_SHARE = 0.85;
 /** Faint lines of fur around the eyes would read as wrinkles. */
 const NEAR_SPOT_LINE_WEIGHT = 0.35;
 
-/** A short stroke along a border would only look like a lump in the line. */
-function isLumpOnBorder({ cells, spot }: DarkMark, { isBlocked }: BlockedCells): boolean {
-  return !spot && cells.length <= MAX_LUMP_CELLS && meanBy(cells, (index) => isBlocked[index]) >= MIN_LUMP_BORDER_SHARE;
-}
-
-/** Draws faces and dark marks, then detail lines that keep clear of those and of the borders. */
+/** Draws faces and spots, then detail lines that keep clear of those and of the borders. */
 export function drawInk(borders: CurvedBorder[], analysis: PhotoAnalysis): Ink {
-  const { people, contours, getSalience, isNearSpot } = analysis;
+  const { people, cat, spots, contours, getSalience, isNearSpot } = analysis;
   const { stride } = analysis.colours;
   const blockedCells = createBlockedCells(stride);
   blockAroundLines(blockedCells, borders);
 
-  const darkMarks = analysis.darkMarks.filter((mark) => !isLumpOnBorder(mark, blockedCells));
-  const solidMarks = people.flatMap(drawPerson).concat(darkMarks.flatMap(drawDarkMark));
-  blockAroundLines(blockedCells, solidMarks);
-  darkMarks.forEach(({ cells }) => blockCells(blockedCells, cells));
+  const solidMarks = [...people.flatMap(drawPerson), ...spots.flatMap(drawSpot), ...(cat ? drawCatPupils(cat) : [])];
+  const featureLines = cat ? drawCatMuzzle(cat) : [];
+  blockAroundLines(blockedCells, solidMarks.concat(featureLines));
+  spots.forEach((spot) => blockCells(blockedCells, getCellsInEllipse(spot, stride)));
   people.forEach(({ outline }) => blockCells(blockedCells, getCellsInRing(outline, stride)));
+  blockCells(blockedCells, cat ? getCatFaceCells(cat, stride) : []);
 
   const getLineSalience = (index: number) => getSalience(index) * (isNearSpot[index] ? NEAR_SPOT_LINE_WEIGHT : 1);
-  return { solidMarks, detailLines: traceDetailLines(contours, blockedCells, getLineSalience) };
+  return { solidMarks, featureLines, detailLines: traceDetailLines(contours, blockedCells, getLineSalience) };
 }

@@ -1,16 +1,10 @@
 import type { Point } from '../../../types/geometry';
 import { getBezierPoint, type Bezier } from '../../geometry/bezier';
 import { closeCurves, type Subpath } from '../../geometry/pathData';
-import { interpolatePoint } from '../../geometry/point';
-import { getPolylineLength, type Ring } from '../../geometry/polygon';
+import { getPolylineLength } from '../../geometry/polygon';
 import { createTransform, transformSubpath, type Placement } from '../../geometry/transform';
+import type { Ellipse } from '../ellipse';
 import { getArcPoint, type Arc } from '../faces/arcFitting';
-import { getDirection } from '../outlines/cubicFitting';
-
-export interface RibbonPoint {
-  point: Point;
-  halfWidth: number;
-}
 
 /** The thickness of a stroke at its ends, relative to its middle. */
 const END_THICKNESS_RATIO = 0.4;
@@ -57,29 +51,6 @@ export function drawLens(upperArc: Arc, lowerArc: Arc, thickness: number): Subpa
   ];
 }
 
-/** Returns the closed quadratic B-spline that has `ring` as its control points. */
-export function drawSmoothLoop(ring: Ring): Subpath {
-  const midpoints = ring.map((point, index) => interpolatePoint(point, ring[(index + 1) % ring.length], 0.5));
-  const curves = ring.map((point, index) => [
-    midpoints[(index + ring.length - 1) % ring.length],
-    point,
-    midpoints[index],
-  ]);
-  return { curves, isClosed: true };
-}
-
-/** Returns the outline of a line of varying width. */
-export function drawRibbon(points: RibbonPoint[]): Subpath {
-  const leftSide: Point[] = [];
-  const rightSide: Point[] = [];
-  points.forEach(({ point, halfWidth }, index) => {
-    const direction = getDirection(points[index - 1]?.point ?? point, points[index + 1]?.point ?? point);
-    leftSide.push({ x: point.x + halfWidth * direction.y, y: point.y - halfWidth * direction.x });
-    rightSide.push({ x: point.x - halfWidth * direction.y, y: point.y + halfWidth * direction.x });
-  });
-  return drawSmoothLoop(leftSide.concat(rightSide.reverse()));
-}
-
 /** Returns points about `spacing` apart along `curves`, without the end of the last one. */
 export function sampleCurves(curves: Bezier[], spacing: number): Point[] {
   const points: Point[] = [];
@@ -95,4 +66,9 @@ export function sampleCurves(curves: Bezier[], spacing: number): Point[] {
 export function placeShape(shape: Subpath[], placement: Placement): Subpath[] {
   const transform = createTransform(placement);
   return shape.map((subpath) => transformSubpath(subpath, transform));
+}
+
+/** Maps `shape` from the unit circle to the ellipse. `rotation` is in degrees. */
+export function fitShapeToEllipse(shape: Subpath[], { x, y, radiusX, radiusY }: Ellipse, rotation = 0): Subpath[] {
+  return placeShape(shape, { x, y, scaleX: radiusX, scaleY: radiusY, rotation });
 }

@@ -1,4 +1,9 @@
-import type { ScalarField } from './isolines';
+export interface ScalarField {
+  stride: number;
+  /** By cell. The frame is below `level`. */
+  values: Float32Array;
+  level: number;
+}
 
 /** A cell just outside a blob. */
 export interface RimCell {

@@ -5,7 +5,7 @@ import type { SalienceEstimator } from '../analysis/salience';
 import type { ToneTables } from '../analysis/toneTables';
 import { getBoxMean } from '../summedArea';
 
-import type { ScalarField } from './isolines';
+import type { ScalarField } from './blobs';
 
 /** A tone is lightness plus this offset. Tones are compared as ratios, so that an eye shows in dark and pale fur. */
 export const TONE_OFFSET = 9;

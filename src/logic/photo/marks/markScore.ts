@@ -4,9 +4,8 @@ import type { SalienceEstimator } from '../analysis/salience';
 import { scoreCue } from '../cues';
 import { getPercentiles } from '../percentiles';
 
-import type { FieldBlob, RimCell } from './blobs';
+import type { FieldBlob, RimCell, ScalarField } from './blobs';
 import { TONE_OFFSET } from './darkness';
-import type { ScalarField } from './isolines';
 
 export interface MarkEvidence {
   darkness: ScalarField;

@@ -9,15 +9,13 @@ import { TONE_OFFSET } from './darkness';
 
 /** A compact dark mark, such as an eye, a nose or a seed, in cells. */
 export interface Spot extends Ellipse {
-  /** The centres of its cells, without any tail. */
-  core: Point[];
   /** The reflection in a glossy spot. */
   highlight: Point | null;
+  isNose: boolean;
 }
 
 /** The variance of a position that is uniform over one cell. */
 const CELL_VARIANCE = 1 / 12;
-const MAX_SPOT_CELLS = 800;
 /** Cells beyond this multiple of the ellipse belong to a tail, such as the corner of an eye. */
 export const CORE_SCALE = 1.15;
 const MIN_CORE_SHARE = 0.68;
@@ -81,11 +79,8 @@ function isFreeStanding(
   return lightDirections.length >= MIN_LIGHT_SURROUND_SHARE * SURROUND_OFFSETS.length;
 }
 
-/** Returns null when `cells` are large, elongated, branching or attached to a dark area. */
+/** Returns null when `cells` are elongated, branching or attached to a dark area. */
 export function fitSpot(cells: number[], colours: ColourGrid): Spot | null {
-  if (cells.length > MAX_SPOT_CELLS) {
-    return null;
-  }
   // A long tail widens the first ellipse, so part of it survives one pass.
   const core = trimTails(trimTails(cells.map((index) => getCellCentre(index, colours.stride))));
   if (core.length < MIN_CORE_SHARE * cells.length) {
@@ -96,5 +91,7 @@ export function fitSpot(cells: number[], colours: ColourGrid): Spot | null {
   const highlight = findHighlight(ellipse, colours);
   const coverage = core.length / (Math.PI * ellipse.radiusX * ellipse.radiusY);
   const minCoverage = highlight && maxRadius <= MAX_EYE_RADIUS_CELLS ? MIN_GLOSSY_COVERAGE : MIN_COVERAGE;
-  return coverage >= minCoverage && isFreeStanding(cells, ellipse, colours) ? { ...ellipse, core, highlight } : null;
+  return coverage >= minCoverage && isFreeStanding(cells, ellipse, colours)
+    ? { ...ellipse, highlight, isNose: false }
+    : null;
 }

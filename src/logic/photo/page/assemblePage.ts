@@ -5,13 +5,23 @@ import type { ColouringPage } from '../../../types/lineArt';
 import { getLabAt } from '../../colour/lab';
 import { encodePathData, roundToGrid, type Subpath } from '../../geometry/pathData';
 import { transformSubpath } from '../../geometry/transform';
+import type { PhotoAnalysis } from '../analysis/analysePhoto';
 import { getSampleIndices, GRID_SIZE, PAGE_UNITS_PER_CELL } from '../grid';
-import { drawBoldBorders, type Artwork } from '../ink/boldBorders';
-import { findFaceNodes } from '../regions/faceRegions';
-import { getNodeAt } from '../regions/regionGraph';
+import type { Ink } from '../ink/drawInk';
+import { findFaceNodes, getFaceOutlines } from '../regions/faceRegions';
+import { getNodeAt, type RegionGraph } from '../regions/regionGraph';
 
 import { choosePalette, type RegionColours } from './palette';
 import { nameRegions } from './regionNames';
+import type { RegionShape } from './regionShapes';
+
+/** The results of the stages that a page is assembled from. */
+interface Artwork {
+  shapes: RegionShape[];
+  ink: Ink;
+  graph: RegionGraph;
+  analysis: PhotoAnalysis;
+}
 
 /** Skin in the colour of something else is the most conspicuous error that a palette can make. */
 const FACE_IMPORTANCE = 6;
@@ -24,15 +34,15 @@ function encodeInPageUnits(subpaths: Subpath[]): string {
   return encodePathData(subpaths.map((subpath) => transformSubpath(subpath, convertToPage)));
 }
 
-/** Ribbons at the frame, and a face that is partly outside the photo, would otherwise leave the page. */
+/** The features of a face that is partly outside the photo would otherwise leave the page. */
 function encodeInk(subpaths: Subpath[]): string {
   const clampToPage = ({ x, y }: Point) => convertToPage({ x: clamp(x, 0, GRID_SIZE), y: clamp(y, 0, GRID_SIZE) });
   return encodePathData(subpaths.map((subpath) => transformSubpath(subpath, clampToPage)));
 }
 
 function sampleRegionColours({ shapes, graph, analysis }: Artwork): RegionColours[] {
-  const { colours, people } = analysis;
-  const faceNodes = findFaceNodes(graph, people);
+  const { colours } = analysis;
+  const faceNodes = findFaceNodes(graph, getFaceOutlines(analysis));
   const coloursByNode = new Map(
     shapes.map(({ node }) => {
       const importance = faceNodes.includes(node) ? FACE_IMPORTANCE : Math.sqrt(node.salienceSum / node.area);
@@ -66,9 +76,9 @@ export function assemblePage(artwork: Artwork): ColouringPage {
     inscribedRadius: round(inscribedRadius * PAGE_UNITS_PER_CELL, 1),
     name: names[index],
   }));
-  const detailPathD = encodeInk(shapes.flatMap(({ detailLines }) => detailLines));
+  const detailPathD = encodeInk(shapes.flatMap(({ detailLines }) => detailLines).concat(artwork.ink.featureLines));
   return {
-    lineArt: { regions, detailPathD, solidPathD: encodeInk(artwork.ink.solidMarks.concat(drawBoldBorders(artwork))) },
+    lineArt: { regions, detailPathD, solidPathD: encodeInk(artwork.ink.solidMarks) },
     colours: palette.colours,
   };
 }

@@ -15,7 +15,7 @@ async function createStripShapes(stripWidth: number, ink: Partial<Ink> = {}): Pr
   return createRegionShapes(
     graph,
     fitBorders(traceBorders(grid), () => 1),
-    { solidMarks: [], detailLines: [], ...ink },
+    { solidMarks: [], featureLines: [], detailLines: [], ...ink },
   );
 }
 

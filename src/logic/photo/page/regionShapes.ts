@@ -58,6 +58,7 @@ function findClearLabel(polygon: Polygon, lines: Polyline[], [solidMarks, otherM
  */
 export function createRegionShapes(graph: RegionGraph, borders: CurvedBorder[], ink: Ink): RegionShape[] {
   const marks = ink.solidMarks.map(flattenOutline).map((ring) => ({ ring, bounds: getBounds(ring) }));
+  const featureLines = ink.featureLines.map(flattenOutline);
   const getOwner = (point: Point) => getNodeAt(graph, getNearestCellIndex(point, graph.stride));
   const lines = ink.detailLines.map((line) => ({ line, owner: getOwner(line.curves[0][0]) }));
 
@@ -72,7 +73,7 @@ export function createRegionShapes(graph: RegionGraph, borders: CurvedBorder[], 
     const nearbyRings = marks.filter(({ bounds }) => doBoundsOverlap(bounds, regionBounds)).map(({ ring }) => ring);
     const markGroups = partition(nearbyRings, (ring) => getOwner(ring[0]) === node);
     const placeLabel = (detailLines: Subpath[]): RegionShape | null => {
-      const label = findClearLabel(polygon, detailLines.map(flattenOutline), markGroups);
+      const label = findClearLabel(polygon, detailLines.map(flattenOutline).concat(featureLines), markGroups);
       return label && { ...label, node, rings, detailLines };
     };
     const ownLines = lines.filter(({ owner }) => getSurvivor(owner) === node).map(({ line }) => line);

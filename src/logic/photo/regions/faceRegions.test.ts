@@ -1,8 +1,8 @@
-import { drawPortrait } from '../../../../test/photo/drawnPhotos';
+import { drawCat, drawPortrait } from '../../../../test/photo/drawnPhotos';
 import { analyseDrawnPhoto, buildLabelGrid, getLabelAt } from '../../../../test/photo/grids';
 import { flattenPathData } from '../../geometry/pathData';
 
-import { getCellsInRing, paintFaceRegions } from './faceRegions';
+import { getCellsInRing, getFaceOutlines, paintFaceRegions } from './faceRegions';
 
 const HALVES = buildLabelGrid(256, (x) => Number(x > 128));
 
@@ -11,7 +11,13 @@ it('lists the cells of a ring that are inside the photo', () => {
 });
 
 it('makes a face one region', async () => {
-  const grid = paintFaceRegions(HALVES, (await analyseDrawnPhoto(drawPortrait())).people);
+  const grid = paintFaceRegions(HALVES, getFaceOutlines(await analyseDrawnPhoto(drawPortrait())));
 
   expect([100, 156].map((x) => getLabelAt(grid, x, 125))).toEqual([2, 2]);
+});
+
+it('gives a cat a region for each iris and one for its nose', async () => {
+  const grid = paintFaceRegions(HALVES, getFaceOutlines(await analyseDrawnPhoto(drawCat())));
+
+  expect([getLabelAt(grid, 62, 100), getLabelAt(grid, 194, 100), getLabelAt(grid, 128, 178)]).toEqual([2, 3, 4]);
 });

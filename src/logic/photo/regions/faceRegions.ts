@@ -2,9 +2,11 @@ import { chunk } from 'es-toolkit';
 
 import { getBounds, type Ring } from '../../geometry/polygon';
 import { createCircle, getCellsInEllipse } from '../ellipse';
+import type { Cat } from '../faces/cat';
 import { convertFromFaceCoordinates, getEyeDistance } from '../faces/face';
 import type { Person } from '../faces/people';
 import { splitCellsByLabel, type LabelGrid } from '../grid';
+import { outlineCatFeatures } from '../ink/drawCat';
 
 import { getNodeAt, type RegionGraph, type RegionNode } from './regionGraph';
 
@@ -31,27 +33,33 @@ export function getCellsInRing(ring: Ring, stride: number): number[] {
   return cells;
 }
 
-/** Returns the cells of a face and its hair, where traced marks would clash with the drawn features. */
+/** Returns the cells of a face and its hair, where spots would clash with the drawn features. */
 export function getHeadCells({ face }: Person, stride: number): number[] {
   const centre = convertFromFaceCoordinates(face, 0, HEAD.y);
   return getCellsInEllipse(createCircle(centre, HEAD.radius * getEyeDistance(face)), stride);
 }
 
-/** Returns the node that covers most of each face. */
-export function findFaceNodes(graph: RegionGraph, people: Person[]): RegionNode[] {
-  return people.flatMap(({ outline }) => {
+/** Returns the outline of each region whose shape is already known: a person's face, or a cat's irises and nose. */
+export function getFaceOutlines({ people, cat }: { people: Person[]; cat: Cat | null }): Ring[] {
+  const outlines = people.map(({ outline }) => outline);
+  return cat ? outlines.concat(outlineCatFeatures(cat)) : outlines;
+}
+
+/** Returns the node that covers most of each outline. */
+export function findFaceNodes(graph: RegionGraph, outlines: Ring[]): RegionNode[] {
+  return outlines.flatMap((outline) => {
     const largestPart = splitCellsByLabel(getCellsInRing(outline, graph.stride), graph.labels).at(0);
     return largestPart ? getNodeAt(graph, largestPart[0]) : [];
   });
 }
 
-/** Gives each face a label of its own, because borders around its highlights would look like scars. */
-export function paintFaceRegions({ stride, labels, labelCount }: LabelGrid, people: Person[]): LabelGrid {
+/** Gives each outline one label of its own, because borders around highlights on a face would look like scars. */
+export function paintFaceRegions({ stride, labels, labelCount }: LabelGrid, outlines: Ring[]): LabelGrid {
   const paintedLabels = labels.slice();
-  people.forEach(({ outline }, personIndex) => {
+  outlines.forEach((outline, outlineIndex) => {
     for (const index of getCellsInRing(outline, stride)) {
-      paintedLabels[index] = labelCount + personIndex;
+      paintedLabels[index] = labelCount + outlineIndex;
     }
   });
-  return { stride, labels: paintedLabels, labelCount: labelCount + people.length };
+  return { stride, labels: paintedLabels, labelCount: labelCount + outlines.length };
 }

@@ -1,10 +1,12 @@
 import { MAX_REGION_COUNT } from '../../../types/lineArt';
 import type { PhotoAnalysis } from '../analysis/analysePhoto';
+import { getCellsInEllipse, scaleEllipse } from '../ellipse';
 import { GRID_SIZE, type LabelGrid } from '../grid';
-import { getSpots } from '../marks/darkMarks';
+import { CORE_SCALE } from '../marks/spots';
 import { assertRegionCount } from '../rejection';
 
-import { findFaceNodes, paintFaceRegions } from './faceRegions';
+import { flattenCatFace } from './catRegions';
+import { findFaceNodes, getFaceOutlines, paintFaceRegions } from './faceRegions';
 import { isHalo } from './halos';
 import { applyMajorityFilter } from './majorityFilter';
 import { mergeRegionsWhere, mergeWeakBorders, type MergeLimits } from './merging';
@@ -19,8 +21,6 @@ const DRAFT_LIMITS: MergeLimits = { minImportance: 7, minRegionCount: 60, maxReg
 const FINAL_LIMITS: MergeLimits = { minImportance: 13, minRegionCount: 20, maxRegionCount: MAX_REGION_COUNT };
 /** A little over 0.1 % of the page, because smoothing shrinks a small region. */
 const MIN_AREA_CELLS = 0.0013 * GRID_SIZE ** 2;
-/** The regions under a larger mark are kept, because they also divide the areas that it encloses. */
-const MAX_CLEARED_MARK_CELLS = 150;
 
 /** Splits the photo into hundreds of pieces along its edges, and merges them into rough regions. */
 export function draftRegions(analysis: PhotoAnalysis): RegionGraph {
@@ -32,16 +32,18 @@ export function draftRegions(analysis: PhotoAnalysis): RegionGraph {
   return graph;
 }
 
-/** Rounds ragged borders, removes narrow parts, and clears the areas where faces and dark marks will be drawn. */
+/** Rounds ragged borders, removes narrow parts, and clears the areas where faces and spots will be drawn. */
 export function tidyRegions(draft: RegionGraph, analysis: PhotoAnalysis): LabelGrid {
   const regionColours = getSurvivors(draft).map(({ colour }) => colour);
   const roundedGrid = applyMajorityFilter(convertGraphToGrid(draft), regionColours, analysis);
-  const spots = getSpots(analysis.darkMarks);
-  const flattenedGrid = flattenSpotSurrounds(roundedGrid, regionColours, spots);
-  const inkedCells = analysis.darkMarks.flatMap(({ cells, spot }) =>
-    spot || cells.length <= MAX_CLEARED_MARK_CELLS ? cells : [],
+  const { spots, cat } = analysis;
+  const flattenedGrid = flattenSpotSurrounds(
+    cat ? flattenCatFace(roundedGrid, cat) : roundedGrid,
+    regionColours,
+    spots,
   );
-  const grid = removeNarrowParts(paintFaceRegions(flattenedGrid, analysis.people), inkedCells);
+  const inkedCells = spots.flatMap((spot) => getCellsInEllipse(scaleEllipse(spot, CORE_SCALE), draft.stride));
+  const grid = removeNarrowParts(paintFaceRegions(flattenedGrid, getFaceOutlines(analysis)), inkedCells);
   assertRegionCount(grid.labelCount);
   return grid;
 }
@@ -49,7 +51,7 @@ export function tidyRegions(draft: RegionGraph, analysis: PhotoAnalysis): LabelG
 /** Merges tidied regions until all are large and important enough, and there are at most `MAX_REGION_COUNT`. */
 export function selectRegions(grid: LabelGrid, analysis: PhotoAnalysis): LabelGrid {
   const graph = buildRegionGraph(grid, analysis);
-  for (const node of findFaceNodes(graph, analysis.people)) {
+  for (const node of findFaceNodes(graph, getFaceOutlines(analysis))) {
     node.isProtected = true;
   }
   mergeRegionsWhere(graph, (node) => node.area < MIN_AREA_CELLS || (!node.isProtected && isHalo(node)));
