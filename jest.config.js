@@ -37,7 +37,14 @@ module.exports = {
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    { displayName: 'logic', testEnvironment: 'node', testRegex: LOGIC_TEST_PATTERN, transformIgnorePatterns },
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testRegex: LOGIC_TEST_PATTERN,
+      transformIgnorePatterns,
+      // Looking up a global is slow in Jest's sandbox, and the generators call Math in every inner loop.
+      sandboxInjectedGlobals: ['Math'],
+    },
     {
       ...reactNativeProject,
       displayName: 'modules',

@@ -1,6 +1,7 @@
 import { createSentence } from '../logic/check-in/sentence';
 import { createTimestamp } from '../logic/journal/dates';
 import { generateScene } from '../logic/scene/generateScene';
+import { reportError } from '../services/reportError';
 import type { CheckIn, CheckInAnswers } from '../types/checkIn';
 
 import type { Runtime } from './runtime';
@@ -35,6 +36,7 @@ export async function generatePendingDrawing(runtime: Runtime): Promise<string |
 
   await runtime.store.saveCheckIn(checkIn);
   const scene = generateScene(checkIn);
+  scene.recoveredErrors.forEach(reportError);
   const drawingId = await saveNewDrawing(runtime, scene, {
     source: 'checkin',
     checkIn,

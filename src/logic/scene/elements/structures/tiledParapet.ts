@@ -18,6 +18,10 @@ const TILE_MOTIFS = [
   createStar({ count: 8, innerRadius: 25, outerRadius: 36 }),
 ];
 
+/** Sparser pages get a motif that adds no regions. */
+const MIN_MOTIF_DENSITY = 0.3;
+const DOT_ROSETTE = createDots([{ x: 0, y: 0 }, ...getRadialPlacements({ count: 6, radius: 20 })]);
+
 /** Spans the page below y = 0. The ledge and its row of tiles are 140 tall. */
 export function createTiledParapet(random: Random): SceneElement {
   const centres = range(TILE_COUNT).map((index) => ({ x: (index + 0.5) * TILE_WIDTH, y: TILE_CENTRE_Y }));
@@ -32,7 +36,11 @@ export function createTiledParapet(random: Random): SceneElement {
         solidPathData: createDots(
           centres.flatMap((centre) => getRadialPlacements({ ...centre, count: 4, radius: 50, startAngle: 45 })),
         ),
-        parts: [createDividers(joints, 0.5), createDividers(repeatPath(random.pickItem(TILE_MOTIFS), centres), 0.3)],
+        parts: [
+          createDividers(joints, 0.5),
+          { linePathData: repeatPath(random.pickItem(TILE_MOTIFS), centres), minDensity: MIN_MOTIF_DENSITY },
+          { solidPathData: repeatPath(DOT_ROSETTE, centres), maxDensity: MIN_MOTIF_DENSITY },
+        ],
       },
       {
         name: 'ledge',
