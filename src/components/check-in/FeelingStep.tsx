@@ -37,7 +37,7 @@ export function FeelingStep({ feelings, note, onChange }: Props) {
     <>
       <ScreenBody>
         <StepPrompt text="How do you" accentText="feel?" subtitle="Choose up to three." />
-        <View style={styles.kinds}>
+        <View style={[styles.kinds, isNarrow && styles.narrowKinds]}>
           {FEELING_KINDS.map((kind) => (
             <View key={kind} style={!isNarrow && styles.kindRow}>
               <View style={isNarrow ? styles.narrowKindLabel : styles.kindLabel}>
@@ -86,6 +86,8 @@ export function FeelingStep({ feelings, note, onChange }: Props) {
 
 const useStyles = createThemedStyles((colours) => ({
   kinds: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  // Leaves part of the fourth row visible on the smallest phones, which shows that the list scrolls.
+  narrowKinds: { gap: spacing.sm },
   kindRow: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -spacing.sm },
   kindLabel: { alignItems: 'center', width: 58, paddingTop: spacing.xxs, marginBottom: -spacing.xxs },
   narrowKindLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },

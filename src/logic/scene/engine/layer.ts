@@ -48,7 +48,7 @@ export function getLayerName({ attributes }: Layer): string {
   return [attributes.element?.accessibilityLabel ?? 'Pattern', attributes.partName].filter(Boolean).join(', ');
 }
 
-export function isPointInLayer(point: Point, layer: Layer): boolean {
+function isPointInLayer(point: Point, layer: Layer): boolean {
   const containsPoint = (path: FlatPath) => isPointInBounds(point, path.bounds) && isPointInRing(point, path.samples);
   return layer.outlines.some(containsPoint) && !layer.holes.some(containsPoint);
 }
