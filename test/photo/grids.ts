@@ -9,6 +9,7 @@ import {
   type ColourGrid,
   type LabelGrid,
 } from '../../src/logic/photo/grid';
+import { createRunGrid, type RunGrid } from '../../src/logic/photo/runs';
 
 import { renderPhoto } from './drawnPhotos';
 
@@ -21,7 +22,7 @@ export async function analyseDrawnPhoto(svgElements: string): Promise<PhotoAnaly
 }
 
 /** `getLabel` receives the centre of each cell. */
-export function buildLabelGrid(size: number, getLabel: (x: number, y: number) => number): LabelGrid {
+export function buildLabelGrid(size: number, getLabel: (x: number, y: number) => number): RunGrid {
   const stride = size + 2;
   const labels = createLabels(stride);
   for (let y = 0.5; y < size; y++) {
@@ -29,11 +30,11 @@ export function buildLabelGrid(size: number, getLabel: (x: number, y: number) =>
       labels[getCellIndex({ x, y }, stride)] = getLabel(x, y);
     }
   }
-  return { stride, labels, labelCount: labels.reduce((max, label) => Math.max(max, label)) + 1 };
+  return createRunGrid({ stride, labels, labelCount: labels.reduce((max, label) => Math.max(max, label)) + 1 });
 }
 
 /** Reads a square of digits, in which a dot is an unassigned cell. */
-export function parseLabelGrid(rows: string[]): LabelGrid {
+export function parseLabelGrid(rows: string[]): RunGrid {
   return buildLabelGrid(rows.length, (x, y) => {
     const character = rows[Math.floor(y)][Math.floor(x)];
     return character === '.' ? UNASSIGNED_LABEL : Number(character);

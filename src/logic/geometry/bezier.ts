@@ -25,9 +25,13 @@ export function getBezierPoint(curve: Bezier, time: number): Point {
   const firstWeight = 3 * remainder * remainder * time;
   const secondWeight = 3 * remainder * time * time;
   const endWeight = time * time * time;
+  const start = curve[0];
+  const first = curve[1];
+  const second = curve[2];
+  const end = curve[3];
   return {
-    x: startWeight * curve[0].x + firstWeight * curve[1].x + secondWeight * curve[2].x + endWeight * curve[3].x,
-    y: startWeight * curve[0].y + firstWeight * curve[1].y + secondWeight * curve[2].y + endWeight * curve[3].y,
+    x: startWeight * start.x + firstWeight * first.x + secondWeight * second.x + endWeight * end.x,
+    y: startWeight * start.y + firstWeight * first.y + secondWeight * second.y + endWeight * end.y,
   };
 }
 

@@ -13,44 +13,48 @@ interface ClusterOptions {
 export function findNearestColourIndex(candidates: Lab[], { lightness, a, b }: Lab): number {
   let nearestIndex = 0;
   let minSquaredDistance = Infinity;
-  for (let index = 0; index < candidates.length; index++) {
-    const candidate = candidates[index];
+  let index = 0;
+  for (const candidate of candidates) {
     const deltaLightness = candidate.lightness - lightness;
-    const deltaA = candidate.a - a;
-    const deltaB = candidate.b - b;
-    const squaredDistance = deltaLightness * deltaLightness + deltaA * deltaA + deltaB * deltaB;
-    if (squaredDistance < minSquaredDistance) {
-      minSquaredDistance = squaredDistance;
-      nearestIndex = index;
+    // Lightness alone rules out most candidates.
+    if (deltaLightness * deltaLightness < minSquaredDistance) {
+      const deltaA = candidate.a - a;
+      const deltaB = candidate.b - b;
+      const squaredDistance = deltaLightness * deltaLightness + deltaA * deltaA + deltaB * deltaB;
+      if (squaredDistance < minSquaredDistance) {
+        minSquaredDistance = squaredDistance;
+        nearestIndex = index;
+      }
     }
+    index++;
   }
   return nearestIndex;
 }
 
 export function getMeanColour(samples: WeightedColour[]): Lab {
   const sum = { lightness: 0, a: 0, b: 0, weight: 0 };
-  samples.forEach(({ colour, weight }) => {
+  for (const { colour, weight } of samples) {
     sum.lightness += colour.lightness * weight;
     sum.a += colour.a * weight;
     sum.b += colour.b * weight;
     sum.weight += weight;
-  });
+  }
   return { lightness: sum.lightness / sum.weight, a: sum.a / sum.weight, b: sum.b / sum.weight };
 }
 
 /** Each new centre is the sample that the earlier ones represent worst, so rare vivid colours get one. */
 function chooseInitialCentres(samples: WeightedColour[], clusterCount: number): Lab[] {
   const centres: Lab[] = [];
-  const errors = samples.map(() => Infinity);
-  let worstIndex = 0;
-  while (centres.length < clusterCount && errors[worstIndex] > 0) {
-    const centre = samples[worstIndex].colour;
+  const candidates = samples.map(({ colour, weight }) => ({ colour, weight, error: Infinity }));
+  let worst = candidates[0];
+  while (centres.length < clusterCount && worst.error > 0) {
+    const centre = worst.colour;
     centres.push(centre);
-    errors[worstIndex] = 0;
-    for (let index = 0; index < samples.length; index++) {
-      const distance = getDeltaE(samples[index].colour, centre);
-      errors[index] = Math.min(errors[index], samples[index].weight * distance * distance);
-      worstIndex = errors[index] > errors[worstIndex] ? index : worstIndex;
+    worst.error = 0;
+    for (const candidate of candidates) {
+      const distance = getDeltaE(candidate.colour, centre);
+      candidate.error = Math.min(candidate.error, candidate.weight * distance * distance);
+      worst = candidate.error > worst.error ? candidate : worst;
     }
   }
   return centres;

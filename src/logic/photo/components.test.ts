@@ -25,3 +25,9 @@ it('keeps the largest components up to maxCount', () => {
     '000',
   ]);
 });
+
+it('returns only the runs of kept components, with their new labels', () => {
+  const { runs } = labelComponents(parseLabelGrid(['551', '555', '775']), { minArea: 2 });
+
+  expect(runs.map(({ label }) => label)).toEqual([0, 0, 1, 0]);
+});

@@ -1,5 +1,5 @@
 import { UNASSIGNED_LABEL, type LabelGrid } from './grid';
-import { findRuns, forEachStackedPair, paintRuns, type Run } from './runs';
+import { forEachStackedPair, mapRuns, paintRuns, type Run, type RunGrid } from './runs';
 
 /** A node of a union-find forest. `area` and `componentLabel` are meaningful only for a root. */
 interface RunNode extends Run {
@@ -8,7 +8,7 @@ interface RunNode extends Run {
   componentLabel: number;
 }
 
-function createNode({ startIndex, endIndex, label }: Run): RunNode {
+function createNode(startIndex: number, endIndex: number, label: number): RunNode {
   return { startIndex, endIndex, label, parent: null, area: endIndex - startIndex, componentLabel: UNASSIGNED_LABEL };
 }
 
@@ -41,25 +41,28 @@ interface ComponentLimits {
  * Gives each 4-connected area of one label its own label, from the largest. Areas outside the limits become
  * unassigned.
  */
-export function labelComponents(grid: LabelGrid, { minArea = 1, maxCount }: ComponentLimits = {}): LabelGrid {
+export function labelComponents(grid: LabelGrid, { minArea = 1, maxCount }: ComponentLimits = {}): RunGrid {
   const { stride } = grid;
-  const nodes = findRuns(grid).map(createNode);
+  const nodes = mapRuns(grid, createNode);
   forEachStackedPair(nodes, stride, (upper, lower) => {
     if (upper.label === lower.label) {
       joinNodes(upper, lower);
     }
   });
 
-  const keptRoots = nodes
-    .filter(({ parent, area }) => parent === null && area >= minArea)
-    .sort((first, second) => second.area - first.area)
-    .slice(0, maxCount);
+  const roots: RunNode[] = [];
+  for (const node of nodes) {
+    if (node.parent === null && node.area >= minArea) {
+      roots.push(node);
+    }
+  }
+  const keptRoots = roots.sort((first, second) => second.area - first.area).slice(0, maxCount);
   keptRoots.forEach((root, label) => {
     root.componentLabel = label;
   });
-  return {
-    stride,
-    labels: paintRuns(nodes, stride, (node) => findRoot(node).componentLabel),
-    labelCount: keptRoots.length,
-  };
+  for (const node of nodes) {
+    node.label = findRoot(node).componentLabel;
+  }
+  const keptRuns = nodes.filter(({ label }) => label !== UNASSIGNED_LABEL);
+  return paintRuns(keptRuns, stride, keptRoots.length);
 }

@@ -7,5 +7,8 @@ export interface CueRange {
 /** Maps `value` linearly to a score from 0 to 1. A NaN, such as a ratio of two black areas, scores 0. */
 export function scoreCue(value: number, { worst, best }: CueRange): number {
   const score = (value - worst) / (best - worst);
-  return score > 0 ? Math.min(score, 1) : 0;
+  if (score > 1) {
+    return 1;
+  }
+  return score > 0 ? score : 0;
 }

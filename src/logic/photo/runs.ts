@@ -8,9 +8,18 @@ export interface Run {
   label: number;
 }
 
-/** Returns the runs of assigned cells, in index order. */
-export function findRuns({ stride, labels }: LabelGrid): Run[] {
-  const runs: Run[] = [];
+/** A grid with its runs, so that a stage that already has them saves the next one a scan of every cell. */
+export interface RunGrid extends LabelGrid {
+  /** The runs of assigned cells, in index order. */
+  runs: Run[];
+}
+
+/** Returns the result of `createItem` for each run of assigned cells, in index order. */
+export function mapRuns<Item>(
+  { stride, labels }: LabelGrid,
+  createItem: (startIndex: number, endIndex: number, label: number) => Item,
+): Item[] {
+  const items: Item[] = [];
   const cellCount = stride * stride;
   for (let startIndex = 0, endIndex = 0; startIndex < cellCount; startIndex = endIndex) {
     const label = labels[startIndex];
@@ -18,10 +27,19 @@ export function findRuns({ stride, labels }: LabelGrid): Run[] {
       endIndex++;
     } while (labels[endIndex] === label);
     if (label >= 0) {
-      runs.push({ startIndex, endIndex, label });
+      // On Hermes, `push` takes twice as long.
+      items[items.length] = createItem(startIndex, endIndex, label);
     }
   }
-  return runs;
+  return items;
+}
+
+export function findRuns(grid: LabelGrid): Run[] {
+  return mapRuns(grid, (startIndex, endIndex, label) => ({ startIndex, endIndex, label }));
+}
+
+export function createRunGrid(grid: LabelGrid): RunGrid {
+  return { ...grid, runs: findRuns(grid) };
 }
 
 /** Calls `visit` for each pair of runs in consecutive rows that share at least one column. */
@@ -30,42 +48,52 @@ export function forEachStackedPair<Item extends Run>(
   stride: number,
   visit: (upper: Item, lower: Item) => void,
 ): void {
-  let firstUpper = 0;
-  runs.forEach((lower) => {
-    while (runs[firstUpper].endIndex <= lower.startIndex - stride) {
-      firstUpper++;
+  let upperPosition = 0;
+  let upper = runs[0];
+  for (const lower of runs) {
+    const startAbove = lower.startIndex - stride;
+    const endAbove = lower.endIndex - stride;
+    while (upper.startIndex < endAbove) {
+      if (upper.endIndex > startAbove) {
+        visit(upper, lower);
+      }
+      // A run that extends past `lower` may also lie above the next one.
+      if (upper.endIndex > endAbove) {
+        break;
+      }
+      upper = runs[++upperPosition];
     }
-    for (let upper = firstUpper; runs[upper].startIndex < lower.endIndex - stride; upper++) {
-      visit(runs[upper], lower);
-    }
-  });
+  }
 }
 
-/** Calls `visit` with the cells on either side of each cell side that separates two labels. */
+/** Calls `visit` for each cell side that separates two labels, with the cells on either side and their labels. */
 export function forEachBorderSide(
   runs: Run[],
   stride: number,
-  visit: (firstCell: number, secondCell: number) => void,
+  visit: (firstCell: number, secondCell: number, firstLabel: number, secondLabel: number) => void,
 ): void {
-  for (let position = 1; position < runs.length; position++) {
-    const { startIndex } = runs[position];
-    if (runs[position - 1].endIndex === startIndex) {
-      visit(startIndex - 1, startIndex);
+  let previous = runs[0];
+  for (const run of runs) {
+    if (previous.endIndex === run.startIndex) {
+      visit(run.startIndex - 1, run.startIndex, previous.label, run.label);
     }
+    previous = run;
   }
   forEachStackedPair(runs, stride, (upper, lower) => {
     if (upper.label !== lower.label) {
       const endIndex = Math.min(upper.endIndex, lower.endIndex - stride);
       for (let index = Math.max(upper.startIndex, lower.startIndex - stride); index < endIndex; index++) {
-        visit(index, index + stride);
+        visit(index, index + stride, upper.label, lower.label);
       }
     }
   });
 }
 
-/** Returns labels in which each run holds the result of `getLabel`, and every other photo cell is unassigned. */
-export function paintRuns<Item extends Run>(runs: Item[], stride: number, getLabel: (run: Item) => number): Int32Array {
+/** Returns the grid that consists of `runs`. Every other photo cell is unassigned. */
+export function paintRuns(runs: Run[], stride: number, labelCount: number): RunGrid {
   const labels = createLabels(stride);
-  runs.forEach((run) => labels.fill(getLabel(run), run.startIndex, run.endIndex));
-  return labels;
+  for (const { startIndex, endIndex, label } of runs) {
+    labels.fill(label, startIndex, endIndex);
+  }
+  return { stride, labels, labelCount, runs };
 }

@@ -54,12 +54,15 @@ export function sampleBoxMeans({ stride, sums }: SummedAreaTable, radius: number
   const side = 2 * radius + 1;
   const columnCount = Math.max(Math.floor((stride - 2 - side) / spacing) + 1, 0);
   const means = new Float32Array(columnCount * columnCount);
+  const boxArea = side * side;
+  const heightOffset = side * stride;
   for (let row = 0; row < columnCount; row++) {
-    for (let column = 0; column < columnCount; column++) {
-      const topLeft = (row * stride + column) * spacing;
-      const bottomLeft = topLeft + side * stride;
-      const sum = sums[bottomLeft + side] - sums[bottomLeft] - sums[topLeft + side] + sums[topLeft];
-      means[row * columnCount + column] = sum / (side * side);
+    const endIndex = (row + 1) * columnCount;
+    let topLeft = row * stride * spacing;
+    for (let index = row * columnCount; index < endIndex; index++) {
+      const bottomLeft = topLeft + heightOffset;
+      means[index] = (sums[bottomLeft + side] - sums[bottomLeft] - sums[topLeft + side] + sums[topLeft]) / boxArea;
+      topLeft += spacing;
     }
   }
   const getPosition = (index: number) => ({

@@ -44,7 +44,8 @@ function getNormalOffset(normalX: number, normalY: number, stride: number): numb
 /** Returns the strongest first, to the nearest whole magnitude. */
 function findEdgeCells({ stride, magnitudes, normalsX, normalsY }: Gradient): EdgeCell[] {
   const cellsByMagnitude: EdgeCell[][] = [];
-  for (let index = 0; index < stride * stride; index++) {
+  const cellCount = stride * stride;
+  for (let index = 0; index < cellCount; index++) {
     const magnitude = magnitudes[index];
     if (magnitude >= MIN_EDGE_MAGNITUDE) {
       const normalX = normalsX[index];
@@ -60,42 +61,53 @@ function findEdgeCells({ stride, magnitudes, normalsX, normalsY }: Gradient): Ed
   return cellsByMagnitude.reverse().flat();
 }
 
-/** Returns, for each of 8 headings clockwise from east, the offsets of three adjacent cells and three beyond a gap. */
-function createSearchOffsets(stride: number): number[][] {
-  const steps = [1, stride + 1, stride, stride - 1, -1, -stride - 1, -stride, 1 - stride];
-  return steps.map((step, heading) => {
-    const adjacentOffsets = [step, steps[(heading + 1) % 8], steps[(heading + 7) % 8]];
-    return adjacentOffsets.concat(adjacentOffsets.map((offset) => step + offset));
+/** Returns, for each of 8 headings clockwise from east, the steps to three adjacent cells and three beyond a gap. */
+function createSearchSteps(stride: number): { offset: number; minCosine: number }[][] {
+  const offsets = [1, stride + 1, stride, stride - 1, -1, -stride - 1, -stride, 1 - stride];
+  return offsets.map((forwardOffset, heading) => {
+    const adjacentOffsets = [forwardOffset, offsets[(heading + 1) % 8], offsets[(heading + 7) % 8]];
+    return [
+      ...adjacentOffsets.map((offset) => ({ offset, minCosine: MIN_STEP_COSINE })),
+      ...adjacentOffsets.map((offset) => ({ offset: forwardOffset + offset, minCosine: MIN_GAP_COSINE })),
+    ];
   });
 }
 
+/** Returns the chains of at least `MIN_CONTOUR_CELLS` cells. */
 function linkEdgeCells(edgeCells: EdgeCell[], stride: number): EdgeCell[][] {
-  const searchOffsets = createSearchOffsets(stride);
+  const searchSteps = createSearchSteps(stride);
   // By cell: its position in `edgeCells` until it is linked. On Hermes a Map takes several times as long.
   const unlinkedPositions = new Int32Array(stride * stride).fill(NO_POSITION);
-  edgeCells.forEach((cell, position) => {
-    unlinkedPositions[cell.index] = position;
-  });
+  for (let position = 0; position < edgeCells.length; position++) {
+    unlinkedPositions[edgeCells[position].index] = position;
+  }
 
-  const followEdge = (start: EdgeCell, direction: 1 | -1): EdgeCell[] => {
-    const chain: EdgeCell[] = [];
+  // Most chains are too short to keep, so each grows in both directions from the middle of one buffer.
+  const middleSlot = edgeCells.length;
+  const chainBuffer = new Array<EdgeCell>(2 * middleSlot);
+
+  /** Returns the last slot of `chainBuffer` that the chain occupies in `direction`. */
+  const followEdge = (start: EdgeCell, direction: 1 | -1): number => {
+    let slot = middleSlot;
     let { index, tangentX, tangentY } = start;
     for (;;) {
-      const offsets =
-        searchOffsets[Math.round((4 * Math.atan2(direction * tangentY, direction * tangentX)) / Math.PI) & 7];
+      const heading = Math.round((4 * Math.atan2(direction * tangentY, direction * tangentX)) / Math.PI) & 7;
       let next: EdgeCell | undefined;
-      for (let attempt = 0; attempt < offsets.length && !next; attempt++) {
-        const position = unlinkedPositions[index + offsets[attempt]];
+      for (const { offset, minCosine } of searchSteps[heading]) {
+        const position = unlinkedPositions[index + offset];
         if (position >= 0) {
           const cell = edgeCells[position];
-          const minCosine = attempt < offsets.length / 2 ? MIN_STEP_COSINE : MIN_GAP_COSINE;
-          next = cell.tangentX * tangentX + cell.tangentY * tangentY > minCosine ? cell : undefined;
+          if (cell.tangentX * tangentX + cell.tangentY * tangentY > minCosine) {
+            next = cell;
+            break;
+          }
         }
       }
       if (!next) {
-        return chain;
+        return slot;
       }
-      chain.push(next);
+      slot += direction;
+      chainBuffer[slot] = next;
       index = next.index;
       unlinkedPositions[index] = NO_POSITION;
       tangentX += STEERING_RATE * (next.tangentX - tangentX);
@@ -104,12 +116,17 @@ function linkEdgeCells(edgeCells: EdgeCell[], stride: number): EdgeCell[][] {
   };
 
   const chains: EdgeCell[][] = [];
-  edgeCells.forEach((cell) => {
+  for (const cell of edgeCells) {
     if (unlinkedPositions[cell.index] !== NO_POSITION) {
       unlinkedPositions[cell.index] = NO_POSITION;
-      chains.push(followEdge(cell, -1).reverse().concat(cell, followEdge(cell, 1)));
+      chainBuffer[middleSlot] = cell;
+      const startSlot = followEdge(cell, -1);
+      const endSlot = followEdge(cell, 1) + 1;
+      if (endSlot - startSlot >= MIN_CONTOUR_CELLS) {
+        chains.push(chainBuffer.slice(startSlot, endSlot));
+      }
     }
-  });
+  }
   return chains;
 }
 
@@ -119,17 +136,16 @@ function measureProminence(chain: EdgeCell[], magnitudes: Float32Array): number 
     ((magnitudes[index + 3 * offset] ?? 0) + (magnitudes[index + 5 * offset] ?? 0)) / 2;
   let edgeSum = 0;
   let textureSum = 0;
-  chain.forEach(({ index, normalOffset }) => {
+  for (const { index, normalOffset } of chain) {
     edgeSum += magnitudes[index];
     textureSum +=
       TEXTURE_MAGNITUDE_OFFSET + Math.min(getTexture(index, normalOffset), getTexture(index, -normalOffset));
-  });
+  }
   return (edgeSum / textureSum - TEXTURE_RATIO) * Math.sqrt(chain.length);
 }
 
 export function findContours(gradient: Gradient): Contour[] {
   return linkEdgeCells(findEdgeCells(gradient), gradient.stride)
-    .filter((chain) => chain.length >= MIN_CONTOUR_CELLS)
     .map((chain) => ({
       cells: chain.map(({ index }) => index),
       prominence: measureProminence(chain, gradient.magnitudes),
@@ -141,13 +157,13 @@ export function findContours(gradient: Gradient): Contour[] {
 export function mapContourSupport(contours: Contour[], stride: number): Float32Array {
   const support = new Float32Array(stride * stride);
   const weakestFirst = [...contours].sort((first, second) => first.prominence - second.prominence);
-  weakestFirst.forEach(({ cells, prominence }) => {
+  for (const { cells, prominence } of weakestFirst) {
     const value = scoreCue(prominence, SUPPORT_PROMINENCE);
-    cells.forEach((index) => {
+    for (const index of cells) {
       support[index - stride] = value;
       support.fill(value, index - 1, index + 2);
       support[index + stride] = value;
-    });
-  });
+    }
+  }
   return support;
 }

@@ -33,11 +33,18 @@ function getColourSpread(colours: Lab[]): number {
   return Math.sqrt(meanBy(colours, (colour) => getDeltaE(colour, meanColour) ** 2));
 }
 
+/** Equals `getDeltaE` of the colours of two cells, without allocating those colours. */
+function getCellDeltaE({ lightness, a, b }: ColourGrid, firstCell: number, secondCell: number): number {
+  const deltaLightness = lightness[firstCell] - lightness[secondCell];
+  const deltaA = a[firstCell] - a[secondCell];
+  const deltaB = b[firstCell] - b[secondCell];
+  return Math.sqrt(deltaLightness * deltaLightness + deltaA * deltaA + deltaB * deltaB);
+}
+
 export function measureExposure(grid: ColourGrid): Exposure {
   const indices = getSampleIndices(grid.stride, SAMPLE_SPACING_CELLS);
   const colours = indices.map((index) => getLabAt(grid, index));
-  const getStep = (index: number, offset: number) =>
-    getDeltaE(getLabAt(grid, index - offset), getLabAt(grid, index + offset));
+  const getStep = (index: number, offset: number) => getCellDeltaE(grid, index - offset, index + offset);
   const steps = indices.map((index) => Math.max(getStep(index, 1), getStep(index, grid.stride)));
   const lightnessValues = colours.map(({ lightness }) => lightness);
   const [shadowLightness, highlightLightness] = getPercentiles(lightnessValues, [1, 99]);
@@ -60,12 +67,21 @@ export function getLightnessGain({ shadowLightness, highlightLightness }: Exposu
   return clamp(TYPICAL_LIGHTNESS_RANGE / (highlightLightness - shadowLightness), 1, MAX_LIGHTNESS_GAIN);
 }
 
+function scaleChannel(channel: Float32Array, gain: number): Float32Array {
+  const cellCount = channel.length;
+  const scaledChannel = new Float32Array(cellCount);
+  for (let index = 0; index < cellCount; index++) {
+    scaledChannel[index] = gain * channel[index];
+  }
+  return scaledChannel;
+}
+
 /** Returns a dim photo as it would look in good light, and any other photo as it is. */
 export function brightenColours(grid: ColourGrid, { highlightLightness }: Exposure): ColourGrid {
   const gain = WELL_LIT_HIGHLIGHT_LIGHTNESS / highlightLightness;
   if (gain <= 1) {
     return grid;
   }
-  const [lightness, a, b] = [grid.lightness, grid.a, grid.b].map((channel) => channel.map((value) => gain * value));
+  const [lightness, a, b] = [grid.lightness, grid.a, grid.b].map((channel) => scaleChannel(channel, gain));
   return { stride: grid.stride, lightness, a, b };
 }

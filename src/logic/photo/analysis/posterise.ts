@@ -24,8 +24,8 @@ export function posteriseColours(grid: ColourGrid): LabelGrid {
     const endIndex = (row + 1) * stride - 1;
     for (let index = row * stride + 1; index < endIndex; index++) {
       const bin = ((lightness[index] >> 1) << 12) | (((a[index] + 128) >> 2) << 6) | ((b[index] + 128) >> 2);
-      clusterByBin[bin] ||= 1 + findNearestColourIndex(centres, getLabAt(grid, index));
-      labels[index] = clusterByBin[bin] - 1;
+      const binValue = (clusterByBin[bin] ||= 1 + findNearestColourIndex(centres, getLabAt(grid, index)));
+      labels[index] = binValue - 1;
     }
   }
   return { stride, labels, labelCount: centres.length };

@@ -62,6 +62,22 @@ function scoreBlocks(clusters: LabelGrid, { colours, detail }: ToneTables): numb
   });
 }
 
+/** Gives each photo cell the value of its block. */
+function expandBlocks(blockValues: number[], stride: number): Float64Array {
+  const values = new Float64Array(stride * stride);
+  const rowValues = new Float64Array(stride);
+  let block = 0;
+  for (let top = 1; top < stride - 1; top += BLOCK_SIZE_CELLS) {
+    for (let left = 1; left < stride - 1; left += BLOCK_SIZE_CELLS) {
+      rowValues.fill(blockValues[block++], left, left + BLOCK_SIZE_CELLS);
+    }
+    for (let row = top; row < top + BLOCK_SIZE_CELLS; row++) {
+      values.set(rowValues, row * stride);
+    }
+  }
+  return values;
+}
+
 /** The subject tends to be central, in focus, and of a colour that is rare in the margins. */
 export function createSalienceEstimator(clusters: LabelGrid, tables: ToneTables): SalienceEstimator {
   const { stride } = clusters;
@@ -77,9 +93,6 @@ export function createSalienceEstimator(clusters: LabelGrid, tables: ToneTables)
   const scores = blockIndices.map((index) => getBoxMean(scoreTable, getCellCentre(index, blockStride), 1));
   const [subjectScore] = getPercentiles(scores, [SUBJECT_PERCENTILE]);
   const saliences = scores.map((score) => MIN_SALIENCE + SALIENCE_RANGE * Math.min(score / subjectScore, 1));
-  return (index) => {
-    const blockRow = ((index / stride - 1) / BLOCK_SIZE_CELLS) | 0;
-    const blockColumn = (((index % stride) - 1) / BLOCK_SIZE_CELLS) | 0;
-    return saliences[blockRow * columnCount + blockColumn];
-  };
+  const salienceByCell = expandBlocks(saliences, stride);
+  return (index) => salienceByCell[index];
 }

@@ -27,18 +27,20 @@ const SHIFT_ITERATION_COUNT = 3;
 const EYE_WINDOW = range(-4, 5).flatMap((column) => range(-1, 2).map((row) => ({ x: 0.07 * column, y: 0.07 * row })));
 
 function pairEyes(eyes: Point[], radius: number): Face[] {
-  return eyes.flatMap((leftEye) =>
-    eyes
-      .filter(({ x, y }) => {
-        const width = x - leftEye.x;
-        return (
-          width >= MIN_EYE_DISTANCE_RADII * radius &&
-          width <= MAX_EYE_DISTANCE_RADII * radius &&
-          Math.abs(y - leftEye.y) <= MAX_EYE_LINE_SLOPE * width
-        );
-      })
-      .map((rightEye) => ({ leftEye, rightEye })),
-  );
+  const faces: Face[] = [];
+  for (const leftEye of eyes) {
+    for (const rightEye of eyes) {
+      const width = rightEye.x - leftEye.x;
+      if (
+        width >= MIN_EYE_DISTANCE_RADII * radius &&
+        width <= MAX_EYE_DISTANCE_RADII * radius &&
+        Math.abs(rightEye.y - leftEye.y) <= MAX_EYE_LINE_SLOPE * width
+      ) {
+        faces.push({ leftEye, rightEye });
+      }
+    }
+  }
+  return faces;
 }
 
 export function doFacesOverlap(first: Face, second: Face): boolean {

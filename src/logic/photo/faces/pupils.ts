@@ -5,7 +5,7 @@ import { getDistance, getPolarPoint } from '../../geometry/point';
 import type { ToneTables } from '../analysis/toneTables';
 import { scoreCue } from '../cues';
 import { getMeanRadius, type Ellipse } from '../ellipse';
-import { getCellIndex, type ColourGrid } from '../grid';
+import type { ColourGrid } from '../grid';
 import { getBoxMean, sampleBoxMeans, type SummedAreaTable } from '../summedArea';
 
 /** A dark, roughly elliptical area with a lighter surround, in cells. */
@@ -36,6 +36,13 @@ const START_RADII_CELLS = [
   { radiusX: 4, radiusY: 6 },
   { radiusX: 7, radiusY: 12 },
 ];
+/** The changes to an ellipse that move one of its sides by one cell. */
+const ELLIPSE_STEPS = [-0.5, 0.5].flatMap((shift) =>
+  [-0.5, 0.5].flatMap((growth) => [
+    { x: shift, y: 0, radiusX: growth, radiusY: 0 },
+    { x: 0, y: shift, radiusX: 0, radiusY: growth },
+  ]),
+);
 const SIZE_PREFERENCE_EXPONENT = 0.4;
 const MIN_SPACING_CELLS = 5;
 const DIRECTION_COUNT = 16;
@@ -93,40 +100,38 @@ function measureEnclosure({ stride, lightness }: ColourGrid, { x, y, radiusX, ra
   ) {
     return 0;
   }
-  const getLightness = (direction: Point, offset: number) =>
-    lightness[
-      getCellIndex({ x: x + (radiusX + offset) * direction.x, y: y + (radiusY + offset) * direction.y }, stride)
-    ];
+  const getLightness = (direction: Point, offset: number) => {
+    const column = Math.floor(x + (radiusX + offset) * direction.x) + 1;
+    const row = Math.floor(y + (radiusY + offset) * direction.y) + 1;
+    return lightness[row * stride + column];
+  };
   let sum = 0;
-  DIRECTIONS.forEach((direction) => {
+  for (const direction of DIRECTIONS) {
     const outside = getLightness(direction, margin);
     sum += scoreCue((outside - getLightness(direction, -margin)) / (outside + LIGHTNESS_OFFSET), EDGE_CONTRAST);
-  });
+  }
   return sum / DIRECTION_COUNT;
 }
 
-/** Returns the ellipses that differ from `ellipse` by one cell on one side. */
-function getAdjacentEllipses({ x, y, radiusX, radiusY }: Ellipse): Ellipse[] {
-  return [-0.5, 0.5].flatMap((shift) =>
-    [-0.5, 0.5].flatMap((growth) => [
-      { x: x + shift, y, radiusX: radiusX + growth, radiusY },
-      { x, y: y + shift, radiusX, radiusY: radiusY + growth },
-    ]),
-  );
-}
-
-/** Climbs from `ellipse` to the nearest maximum of enclosure. */
-function fitPupil(colours: ColourGrid, ellipse: Ellipse): PupilFit {
-  let best = ellipse;
-  let enclosure = measureEnclosure(colours, ellipse);
-  for (const adjacent of getAdjacentEllipses(ellipse)) {
-    const adjacentEnclosure = measureEnclosure(colours, adjacent);
-    if (adjacentEnclosure > enclosure) {
-      best = adjacent;
-      enclosure = adjacentEnclosure;
+/** Climbs from `start` to the nearest maximum of enclosure. */
+function fitPupil(colours: ColourGrid, start: Ellipse): PupilFit {
+  let best = { ...start, enclosure: measureEnclosure(colours, start) };
+  for (let current: PupilFit | null = null; current !== best;) {
+    current = best;
+    for (const step of ELLIPSE_STEPS) {
+      const adjacent = {
+        x: current.x + step.x,
+        y: current.y + step.y,
+        radiusX: current.radiusX + step.radiusX,
+        radiusY: current.radiusY + step.radiusY,
+      };
+      const enclosure = measureEnclosure(colours, adjacent);
+      if (enclosure > best.enclosure) {
+        best = { ...adjacent, enclosure };
+      }
     }
   }
-  return best === ellipse ? { ...ellipse, enclosure } : fitPupil(colours, best);
+  return best;
 }
 
 /** Of two fits to one feature, the larger wins unless it is clearly worse enclosed. */

@@ -29,16 +29,16 @@ export function blockCells({ isBlocked }: BlockedCells, cells: number[]): void {
 
 export function blockAroundCells({ stride, isBlocked }: BlockedCells, cells: number[]): void {
   const radius = DISC_HALF_WIDTHS_CELLS.length >> 1;
-  cells.forEach((index) => {
-    for (let row = -radius; row <= radius; row++) {
-      const centre = index + row * stride;
-      const halfWidth = DISC_HALF_WIDTHS_CELLS[row + radius];
+  for (const index of cells) {
+    let centre = index - radius * stride;
+    for (const halfWidth of DISC_HALF_WIDTHS_CELLS) {
       // `fill` would count a negative index from the end.
       if (centre >= halfWidth) {
         isBlocked.fill(1, centre - halfWidth, centre + halfWidth + 1);
       }
+      centre += stride;
     }
-  });
+  }
 }
 
 export function blockAroundLines(blockedCells: BlockedCells, lines: Line[]): void {

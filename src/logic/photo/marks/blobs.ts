@@ -27,11 +27,12 @@ export function findBlobs({ stride, values, level }: ScalarField): FieldBlob[] {
     const cells = [startIndex];
     const rim: RimCell[] = [];
     isVisited[startIndex] = 1;
-    for (let position = 0; position < cells.length; position++) {
-      for (let side = 0; side < offsets.length; side++) {
-        const index = cells[position] + offsets[side];
+    // The iteration includes the cells that it appends.
+    for (const cell of cells) {
+      for (const offset of offsets) {
+        const index = cell + offset;
         if (values[index] <= level) {
-          rim.push({ index, outwardOffset: offsets[side] });
+          rim.push({ index, outwardOffset: offset });
         } else if (!isVisited[index]) {
           isVisited[index] = 1;
           cells.push(index);
@@ -42,7 +43,8 @@ export function findBlobs({ stride, values, level }: ScalarField): FieldBlob[] {
   };
 
   const blobs: FieldBlob[] = [];
-  for (let index = 0; index < stride * stride; index++) {
+  const cellCount = stride * stride;
+  for (let index = 0; index < cellCount; index++) {
     if (values[index] > level && !isVisited[index]) {
       blobs.push(growBlob(index));
     }

@@ -30,38 +30,49 @@ const MAX_DARKNESS = 0.75;
 /** Each cell passes this share of its darkness to each of its four neighbours, which smooths the outlines. */
 const NEIGHBOUR_SHARE = 0.15;
 
-/** Returns the index offsets of the probes along each ray. */
-function createRays(stride: number): number[][] {
-  return range(RAY_COUNT).map((ray) =>
-    PROBE_DISTANCES_CELLS.map((distance) => {
-      const { x, y } = getPolarPoint({ x: 0, y: 0 }, (360 * ray) / RAY_COUNT, distance);
-      return Math.round(y) * stride + Math.round(x);
-    }),
-  );
+/** The index offsets of the probes in one direction. */
+interface Ray {
+  nearest: number;
+  near: number;
+  middle: number;
+  far: number;
+  furthest: number;
+}
+
+function createRay(angle: number, stride: number): Ray {
+  const [nearest, near, middle, far, furthest] = PROBE_DISTANCES_CELLS.map((distance) => {
+    const { x, y } = getPolarPoint({ x: 0, y: 0 }, angle, distance);
+    return Math.round(y) * stride + Math.round(x);
+  });
+  return { nearest, near, middle, far, furthest };
 }
 
 /** Returns a function that gives the tone under which a cell is part of a line or a spot. */
 function createThresholdProbe(lightness: Float32Array, stride: number): (cellIndex: number) => number {
-  const rays = createRays(stride);
-  const nearRims = new Float32Array(RAY_COUNT);
+  const rays = range(0, 360, 360 / RAY_COUNT).map((angle) => createRay(angle, stride));
+  const nearRims = new Float32Array(RAY_COUNT / 2);
   return (index) => {
     let lineRim = 0;
     let darkestRim = Infinity;
     let secondDarkestRim = Infinity;
-    for (let ray = 0; ray < RAY_COUNT; ray++) {
-      const offsets = rays[ray];
-      const nearRim = Math.max(lightness[index + offsets[0]], lightness[index + offsets[1]]);
-      nearRims[ray] = nearRim;
-      if (ray >= RAY_COUNT / 2 && nearRim > lineRim) {
-        lineRim = Math.max(lineRim, Math.min(nearRim, nearRims[ray - RAY_COUNT / 2]));
+    let rayIndex = 0;
+    for (const ray of rays) {
+      const nearestLightness = lightness[index + ray.nearest];
+      const nearLightness = lightness[index + ray.near];
+      const nearRim = nearestLightness > nearLightness ? nearestLightness : nearLightness;
+      if (rayIndex < RAY_COUNT / 2) {
+        nearRims[rayIndex] = nearRim;
+      } else if (nearRim > lineRim) {
+        lineRim = Math.max(lineRim, Math.min(nearRim, nearRims[rayIndex - RAY_COUNT / 2]));
       }
+      rayIndex++;
       // A ray that is already light enough cannot be one of the two darkest.
       if (nearRim < secondDarkestRim) {
         const rim = Math.max(
           nearRim,
-          lightness[index + offsets[2]] ?? 0,
-          FAR_PROBE_WEIGHT * (lightness[index + offsets[3]] ?? 0),
-          FURTHEST_PROBE_WEIGHT * (lightness[index + offsets[4]] ?? 0),
+          lightness[index + ray.middle] ?? 0,
+          FAR_PROBE_WEIGHT * (lightness[index + ray.far] ?? 0),
+          FURTHEST_PROBE_WEIGHT * (lightness[index + ray.furthest] ?? 0),
         );
         if (rim < darkestRim) {
           secondDarkestRim = darkestRim;

@@ -85,9 +85,8 @@ function solveCubic({ points, startDirection, endDirection }: Span, times: numbe
 function findWorstPoint(points: TracedPoint[], { curve, times }: FittedCurve): { index: number; error: number } {
   const worst = { index: 0, error: 0 };
   for (let index = 1; index < points.length - 1; index++) {
-    const error =
-      getDistance(getBezierPoint(curve, times[index]), points[index]) /
-      (FIT_SHARE_OF_TOLERANCE * points[index].tolerance);
+    const point = points[index];
+    const error = getDistance(getBezierPoint(curve, times[index]), point) / (FIT_SHARE_OF_TOLERANCE * point.tolerance);
     if (error > worst.error) {
       worst.index = index;
       worst.error = error;

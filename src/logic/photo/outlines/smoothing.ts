@@ -10,11 +10,11 @@ const WINDOW_RADIUS_POINTS_PER_TOLERANCE = 3;
 
 /** A moving average whose window shrinks towards the ends, which therefore stay where they are. */
 function averagePoints(points: TracedPoint[]): TracedPoint[] {
-  const sums: TracedPoint[] = [{ x: 0, y: 0, tolerance: 0 }];
-  points.forEach(({ x, y, tolerance }, index) => {
-    const sum = sums[index];
-    sums.push({ x: sum.x + x, y: sum.y + y, tolerance: sum.tolerance + tolerance });
-  });
+  const zero = { x: 0, y: 0, tolerance: 0 };
+  let sum = zero;
+  const sums = [zero].concat(
+    points.map(({ x, y, tolerance }) => (sum = { x: sum.x + x, y: sum.y + y, tolerance: sum.tolerance + tolerance })),
+  );
   return points.map(({ tolerance }, index) => {
     const radius = Math.min(
       (WINDOW_RADIUS_POINTS_PER_TOLERANCE * tolerance + 0.5) | 0,

@@ -86,19 +86,23 @@ function getShadingFactor({ first, second, length, lengthNearSpots, supportSum, 
 
 /** Returns how much the page would lose without this border. */
 export function getBorderImportance(edge: RegionEdge, { lightnessGain, people }: PhotoAnalysis): number {
+  const distinctness = getDistinctness(edge);
+  if (distinctness === 0) {
+    return 0;
+  }
   const { first, second } = edge;
   const context = {
     difference: getMaterialDifference(first.colour, second.colour, Math.sqrt(lightnessGain)),
     salience: Math.max(first.salienceSum / first.area, second.salienceSum / second.area),
-    isOnSkin: people.some(
-      ({ skinColour }) => isShadeOf(first.colour, skinColour) && isShadeOf(second.colour, skinColour),
-    ),
+    isOnSkin:
+      people.length > 0 &&
+      people.some(({ skinColour }) => isShadeOf(first.colour, skinColour) && isShadeOf(second.colour, skinColour)),
   };
   const fullness = Math.min(getThickness(first) / FULL_THICKNESS_CELLS, getThickness(second) / FULL_THICKNESS_CELLS, 1);
   return (
     fullness *
     fullness *
-    getDistinctness(edge) *
+    distinctness *
     getShadingFactor(edge) *
     (getContourValue(edge, context) + getPosterValue(edge, context))
   );

@@ -19,12 +19,35 @@ const CROWDING_EXPONENT = 0.7;
 /** A queued importance goes stale as regions grow. An entry is queued again if its importance rose by this factor. */
 const STALE_IMPORTANCE_RATIO = 1.03;
 
+function listEdges(nodes: RegionNode[]): RegionEdge[] {
+  const edges: RegionEdge[] = [];
+  for (const node of nodes) {
+    node.edges.forEach((edge) => {
+      if (edge.first === node) {
+        edges.push(edge);
+      }
+    });
+  }
+  return edges;
+}
+
+/** Grows with every merge that changes the importance of `edge`. */
+function getAdjacentArea({ first, second }: RegionEdge): number {
+  return first.area + second.area;
+}
+
 /** Removes borders, the least important first, until the rest are important enough or few enough regions remain. */
 export function mergeWeakBorders(graph: RegionGraph, analysis: PhotoAnalysis, limits: MergeLimits): void {
   const nodes = getSurvivors(graph);
-  const createEntry = (edge: RegionEdge) => ({ edge, importance: getBorderImportance(edge, analysis) });
-  const edges = nodes.flatMap((node) => Array.from(node.edges.values()).filter((edge) => edge.first === node));
-  const queue = new TinyQueue(edges.map(createEntry), (first, second) => first.importance - second.importance);
+  const createEntry = (edge: RegionEdge) => ({
+    edge,
+    adjacentArea: getAdjacentArea(edge),
+    importance: getBorderImportance(edge, analysis),
+  });
+  const queue = new TinyQueue(
+    listEdges(nodes).map(createEntry),
+    (first, second) => first.importance - second.importance,
+  );
 
   let regionCount = nodes.length;
   for (let entry = queue.pop(); entry && regionCount > limits.minRegionCount; entry = queue.pop()) {
@@ -32,7 +55,7 @@ export function mergeWeakBorders(graph: RegionGraph, analysis: PhotoAnalysis, li
     if (first.mergedInto || second.mergedInto || first.isProtected || second.isProtected) {
       continue;
     }
-    const currentEntry = createEntry(entry.edge);
+    const currentEntry = entry.adjacentArea === getAdjacentArea(entry.edge) ? entry : createEntry(entry.edge);
     const minImportance = limits.minImportance * (regionCount / TYPICAL_REGION_COUNT) ** CROWDING_EXPONENT;
     if (currentEntry.importance > entry.importance * STALE_IMPORTANCE_RATIO) {
       queue.push(currentEntry);

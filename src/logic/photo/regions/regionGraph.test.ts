@@ -43,3 +43,11 @@ it('renumbers the regions that survive', async () => {
 
   expect([10, 100, 200].map((x) => getLabelAt(convertGraphToGrid(graph), x, 0))).toEqual([0, 0, 1]);
 });
+
+it('joins the adjacent runs of merged regions', async () => {
+  const graph = await buildBandGraph();
+
+  mergeNode(graph.nodes[0], graph.nodes[1]);
+
+  expect(convertGraphToGrid(graph).runs[0]).toEqual({ startIndex: 259, endIndex: 387, label: 0 });
+});

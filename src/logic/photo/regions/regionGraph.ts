@@ -1,7 +1,6 @@
 import { interpolateLab, type Lab } from '../../colour/lab';
 import type { PhotoAnalysis } from '../analysis/analysePhoto';
-import type { LabelGrid } from '../grid';
-import { findRuns, forEachBorderSide, paintRuns, type Run } from '../runs';
+import { forEachBorderSide, paintRuns, type Run, type RunGrid } from '../runs';
 
 /** Areas are in cells, lengths are in cell sides, and each sum is over those cells or sides. */
 export interface RegionNode {
@@ -54,19 +53,22 @@ function createNode(): RegionNode {
 /** Means are estimated from one cell in this many, and at least one a run. */
 const SAMPLE_SPACING_CELLS = 6;
 
-function addRun(node: RegionNode, { startIndex, endIndex }: Run, analysis: PhotoAnalysis): void {
-  const { colour } = node;
-  const { lightness, a, b } = analysis.colours;
-  const weight = (endIndex - startIndex) / Math.ceil((endIndex - startIndex) / SAMPLE_SPACING_CELLS);
-  for (let position = startIndex + weight / 2; position < endIndex; position += weight) {
-    const index = position | 0;
-    node.area += weight;
-    node.salienceSum += weight * analysis.getSalience(index);
-    node.gradientSum += weight * analysis.gradientMagnitudes[index];
-    const share = weight / node.area;
-    colour.lightness += share * (lightness[index] - colour.lightness);
-    colour.a += share * (a[index] - colour.a);
-    colour.b += share * (b[index] - colour.b);
+function addRuns(nodes: RegionNode[], runs: Run[], { colours, gradientMagnitudes, getSalience }: PhotoAnalysis): void {
+  const { lightness, a, b } = colours;
+  for (const { startIndex, endIndex, label } of runs) {
+    const node = nodes[label];
+    const { colour } = node;
+    const weight = (endIndex - startIndex) / Math.ceil((endIndex - startIndex) / SAMPLE_SPACING_CELLS);
+    for (let position = startIndex + weight / 2; position < endIndex; position += weight) {
+      const index = position | 0;
+      node.area += weight;
+      node.salienceSum += weight * getSalience(index);
+      node.gradientSum += weight * gradientMagnitudes[index];
+      const share = weight / node.area;
+      colour.lightness += share * (lightness[index] - colour.lightness);
+      colour.a += share * (a[index] - colour.a);
+      colour.b += share * (b[index] - colour.b);
+    }
   }
 }
 
@@ -80,19 +82,22 @@ function getOrCreateEdge(first: RegionNode, second: RegionNode): RegionEdge {
   return edge;
 }
 
-export function buildRegionGraph(grid: LabelGrid, analysis: PhotoAnalysis): RegionGraph {
-  const { stride, labels, labelCount } = grid;
+export function buildRegionGraph(grid: RunGrid, analysis: PhotoAnalysis): RegionGraph {
+  const { stride, labels, labelCount, runs } = grid;
   const { gradientMagnitudes, contourSupport, isNearSpot } = analysis;
-  const runs = findRuns(grid);
   const nodes = Array.from({ length: labelCount }, createNode);
-  runs.forEach((run) => addRun(nodes[run.label], run, analysis));
-  forEachBorderSide(runs, stride, (firstCell, secondCell) => {
-    const edge = getOrCreateEdge(nodes[labels[firstCell]], nodes[labels[secondCell]]);
+  addRuns(nodes, runs, analysis);
+  forEachBorderSide(runs, stride, (firstCell, secondCell, firstLabel, secondLabel) => {
+    const edge = getOrCreateEdge(nodes[firstLabel], nodes[secondLabel]);
     edge.length++;
     edge.first.perimeter++;
     edge.second.perimeter++;
-    edge.gradientSum += Math.max(gradientMagnitudes[firstCell], gradientMagnitudes[secondCell]);
-    edge.supportSum += Math.max(contourSupport[firstCell], contourSupport[secondCell]);
+    const firstMagnitude = gradientMagnitudes[firstCell];
+    const secondMagnitude = gradientMagnitudes[secondCell];
+    edge.gradientSum += firstMagnitude > secondMagnitude ? firstMagnitude : secondMagnitude;
+    const firstSupport = contourSupport[firstCell];
+    const secondSupport = contourSupport[secondCell];
+    edge.supportSum += firstSupport > secondSupport ? firstSupport : secondSupport;
     edge.lengthNearSpots += isNearSpot[firstCell];
   });
   return { stride, labels, runs, nodes };
@@ -143,9 +148,20 @@ export function getSurvivors({ nodes }: RegionGraph): RegionNode[] {
 }
 
 /** Returns the grid of the merged regions, labelled in the order of `getSurvivors`. */
-export function convertGraphToGrid(graph: RegionGraph): LabelGrid {
+export function convertGraphToGrid(graph: RegionGraph): RunGrid {
   const { stride, runs, nodes } = graph;
   const survivors = getSurvivors(graph);
   const newLabels = nodes.map((node) => survivors.indexOf(getSurvivor(node)));
-  return { stride, labels: paintRuns(runs, stride, ({ label }) => newLabels[label]), labelCount: survivors.length };
+  const mergedRuns: Run[] = [];
+  let lastRun: Run | undefined;
+  for (const { startIndex, endIndex, label } of runs) {
+    const newLabel = newLabels[label];
+    if (lastRun?.label === newLabel && lastRun.endIndex === startIndex) {
+      lastRun.endIndex = endIndex;
+    } else {
+      lastRun = { startIndex, endIndex, label: newLabel };
+      mergedRuns.push(lastRun);
+    }
+  }
+  return paintRuns(mergedRuns, stride, survivors.length);
 }

@@ -1,9 +1,10 @@
 import { MAX_REGION_COUNT } from '../../../types/lineArt';
 import type { PhotoAnalysis } from '../analysis/analysePhoto';
 import { getCellsInEllipse, scaleEllipse } from '../ellipse';
-import { GRID_SIZE, type LabelGrid } from '../grid';
+import { GRID_SIZE } from '../grid';
 import { CORE_SCALE } from '../marks/spots';
 import { assertRegionCount } from '../rejection';
+import type { RunGrid } from '../runs';
 
 import { flattenCatFace } from './catRegions';
 import { findFaceNodes, getFaceOutlines, paintFaceRegions } from './faceRegions';
@@ -33,7 +34,7 @@ export function draftRegions(analysis: PhotoAnalysis): RegionGraph {
 }
 
 /** Rounds ragged borders, removes narrow parts, and clears the areas where faces and spots will be drawn. */
-export function tidyRegions(draft: RegionGraph, analysis: PhotoAnalysis): LabelGrid {
+export function tidyRegions(draft: RegionGraph, analysis: PhotoAnalysis): RunGrid {
   const regionColours = getSurvivors(draft).map(({ colour }) => colour);
   const roundedGrid = applyMajorityFilter(convertGraphToGrid(draft), regionColours, analysis);
   const { spots, cat } = analysis;
@@ -49,7 +50,7 @@ export function tidyRegions(draft: RegionGraph, analysis: PhotoAnalysis): LabelG
 }
 
 /** Merges tidied regions until all are large and important enough, and there are at most `MAX_REGION_COUNT`. */
-export function selectRegions(grid: LabelGrid, analysis: PhotoAnalysis): LabelGrid {
+export function selectRegions(grid: RunGrid, analysis: PhotoAnalysis): RunGrid {
   const graph = buildRegionGraph(grid, analysis);
   for (const node of findFaceNodes(graph, getFaceOutlines(analysis))) {
     node.isProtected = true;
