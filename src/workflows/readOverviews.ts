@@ -24,22 +24,19 @@ export interface ProfileOverview {
   kindFrequencies: KindFrequency[];
 }
 
-async function readActivityDays(store: DrawingStore, localDates: LocalDate[]): Promise<ActivityDay[]> {
-  return buildActivityDays(localDates, await store.listCheckIns(localDates[0], localDates[localDates.length - 1]));
-}
-
 export async function readHomeOverview(
   store: DrawingStore,
   today: LocalDate,
   weekStartsOn: Day,
 ): Promise<HomeOverview> {
-  const [newestDrawings, unfinishedDrawing, weekDays] = await Promise.all([
+  const weekDates = listWeekDates(today, 1, weekStartsOn);
+  const [newestDrawings, unfinishedDrawing, checkIns] = await Promise.all([
     store.listDrawings({ month: null, offset: 0, limit: RECENT_DRAWING_COUNT + 1 }),
     store.getLastUnfinishedDrawing(),
-    readActivityDays(store, listWeekDates(today, 1, weekStartsOn)),
+    store.listCheckIns(weekDates[0], weekDates[weekDates.length - 1]),
   ]);
   const recentDrawings = newestDrawings.filter(({ id }) => id !== unfinishedDrawing?.id).slice(0, RECENT_DRAWING_COUNT);
-  return { unfinishedDrawing, recentDrawings, weekDays };
+  return { unfinishedDrawing, recentDrawings, weekDays: buildActivityDays(weekDates, checkIns) };
 }
 
 export async function readProfileOverview(
@@ -47,17 +44,18 @@ export async function readProfileOverview(
   today: LocalDate,
   weekStartsOn: Day,
 ): Promise<ProfileOverview> {
-  // The grid shows calendar weeks, of which the last is incomplete; the summary always covers 35 days.
+  // The grid shows calendar weeks, of which the last is incomplete; the summary always covers 35 days,
+  // so it never starts later than the grid.
   const summaryStartDate = toLocalDate(addDays(subWeeks(parseISO(today), PROFILE_WEEK_COUNT), 1));
-  const [checkInDates, activityDays, recentCheckIns] = await Promise.all([
+  const gridDates = listWeekDates(today, PROFILE_WEEK_COUNT, weekStartsOn);
+  const [checkInDates, checkIns] = await Promise.all([
     store.listCheckInDates(),
-    readActivityDays(store, listWeekDates(today, PROFILE_WEEK_COUNT, weekStartsOn)),
-    store.listCheckIns(summaryStartDate, today),
+    store.listCheckIns(summaryStartDate, gridDates[gridDates.length - 1]),
   ]);
   return {
     currentStreak: getCurrentStreak(checkInDates, today),
     longestStreak: getLongestStreak(checkInDates),
-    activityDays,
-    kindFrequencies: summariseFeelings(recentCheckIns),
+    activityDays: buildActivityDays(gridDates, checkIns),
+    kindFrequencies: summariseFeelings(checkIns.filter(({ localDate }) => localDate <= today)),
   };
 }
