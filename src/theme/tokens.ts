@@ -63,6 +63,9 @@ export const pageStrokeWidths = {
   detail: 3.6,
 };
 
+/** A framed page is cropped by this many page units on each side, because the frame draws its own rounded outline. */
+export const framedPageInset = pageStrokeWidths.outline;
+
 export const feelingKindColours: Record<FeelingKind, string> = {
   calm: '#9ED9C3',
   joyful: '#FFD966',

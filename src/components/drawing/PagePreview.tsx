@@ -8,7 +8,7 @@ import { useMountProgress } from '../../hooks/useMountProgress';
 import { getDrawingTitle } from '../../logic/drawing/descriptions';
 import { getFillOrder } from '../../logic/drawing/fillHistory';
 import { drawPage } from '../../rendering/drawPage';
-import { pageStrokeWidths } from '../../theme/tokens';
+import { framedPageInset } from '../../theme/tokens';
 import type { Fills } from '../../types/drawing';
 import { PAGE_SIZE } from '../../types/lineArt';
 import type { LoadedDrawing } from '../../workflows/loadDrawing';
@@ -16,9 +16,6 @@ import type { LoadedDrawing } from '../../workflows/loadDrawing';
 import { PageFrame } from './PageFrame';
 
 const REPLAY_TIMING = { duration: 1800, easing: Easing.in(Easing.quad) };
-
-/** Excludes the outline along the page's edge, because `PageFrame` draws a rounded one. */
-const INSET = pageStrokeWidths.outline;
 
 interface Props {
   loadedDrawing: LoadedDrawing;
@@ -29,7 +26,7 @@ interface Props {
 /** The drawing at full detail, without interaction. */
 export function PagePreview({ loadedDrawing: { drawing, paths }, shouldReplay = false }: Props) {
   const [size, handleLayout] = useMeasuredSize();
-  const scale = (size?.width ?? 0) / (PAGE_SIZE - 2 * INSET);
+  const scale = (size?.width ?? 0) / (PAGE_SIZE - 2 * framedPageInset);
 
   const { fillState } = drawing.progress;
   const { fills } = fillState;
@@ -44,7 +41,7 @@ export function PagePreview({ loadedDrawing: { drawing, paths }, shouldReplay = 
     }
     return createPicture((canvas) => {
       canvas.scale(scale, scale);
-      canvas.translate(-INSET, -INSET);
+      canvas.translate(-framedPageInset, -framedPageInset);
       drawPage(canvas, paths, visibleFills);
     });
   });

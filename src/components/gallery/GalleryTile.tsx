@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDrawingRoute } from '../../hooks/navigation';
 import { useLatestProgress, useThumbnail } from '../../hooks/queries/drawingQueries';
-import { getDrawingTitle } from '../../logic/drawing/descriptions';
-import { formatDayInMonth, formatFullDate } from '../../logic/journal/dates';
+import { describeDrawing } from '../../logic/drawing/descriptions';
+import { formatDayInMonth } from '../../logic/journal/dates';
 import type { GalleryItem } from '../../logic/journal/galleryRows';
 import { badgeColours, pageColours, radii, sizes, spacing } from '../../theme/tokens';
 import type { LocalDate } from '../../types/checkIn';
@@ -40,7 +40,7 @@ export function GalleryTile({ item: { summary, isFirstOfDay }, width, today }: P
         </AppText>
       )}
       <Touchable
-        aria-label={`${getDrawingTitle(summary)}, ${formatFullDate(summary.localDate, today)}, ${badge.label}`}
+        aria-label={`${describeDrawing(summary, today)}, ${badge.label}`}
         onPress={() => router.navigate(getDrawingRoute('detail', summary.id))}
       >
         <DrawingThumbnail key={summary.id} summary={summary} />

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { getDrawingRoute } from '../../hooks/navigation';
-import { getDrawingTitle } from '../../logic/drawing/descriptions';
-import { formatFullDate } from '../../logic/journal/dates';
+import { describeDrawing } from '../../logic/drawing/descriptions';
 import { spacing } from '../../theme/tokens';
 import type { LocalDate } from '../../types/checkIn';
 import type { DrawingSummary } from '../../types/drawing';
@@ -28,7 +27,7 @@ export function RecentDrawingsCard({ summaries, today }: Props) {
         {summaries.map((summary) => (
           <Touchable
             key={summary.id}
-            aria-label={`${getDrawingTitle(summary)}, ${formatFullDate(summary.localDate, today)}`}
+            aria-label={describeDrawing(summary, today)}
             onPress={() => router.navigate(getDrawingRoute('detail', summary.id))}
             style={styles.column}
           >

@@ -2,15 +2,13 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
 import { mergePathsByFill } from '../../logic/drawing/mergePathsByFill';
-import { pageColours, pageStrokeWidths } from '../../theme/tokens';
+import { framedPageInset, pageColours, pageStrokeWidths } from '../../theme/tokens';
 import type { Fills } from '../../types/drawing';
 import { PAGE_SIZE, type Thumbnail } from '../../types/lineArt';
 
 import { OutlinedSvg } from './OutlinedSvg';
 
-/** Excludes the outline along the page's edge, because the container draws its own rounded border. */
-const INSET = pageStrokeWidths.outline;
-const VIEW_BOX = `${INSET} ${INSET} ${PAGE_SIZE - 2 * INSET} ${PAGE_SIZE - 2 * INSET}`;
+const VIEW_BOX = `${framedPageInset} ${framedPageInset} ${PAGE_SIZE - 2 * framedPageInset} ${PAGE_SIZE - 2 * framedPageInset}`;
 
 interface Props {
   thumbnail: Thumbnail;

@@ -1,8 +1,10 @@
 import { NEED_LABELS } from '../../data/needs';
-import type { Drawing } from '../../types/drawing';
+import type { LocalDate } from '../../types/checkIn';
+import type { Drawing, DrawingSummary } from '../../types/drawing';
 import type { Region } from '../../types/lineArt';
 import type { HexColour } from '../../types/palette';
 import { getColourName } from '../colour/colourName';
+import { formatFullDate } from '../journal/dates';
 
 import { getSwatchNumber } from './numberedMode';
 
@@ -11,6 +13,11 @@ export function getDrawingTitle({ source, checkIn }: Pick<Drawing, 'source' | 'c
     return 'From a photo';
   }
   return checkIn ? NEED_LABELS[checkIn.need] : 'Check-in';
+}
+
+/** Returns, for example, "Rest, Friday 8 January". */
+export function describeDrawing(summary: DrawingSummary, today: LocalDate): string {
+  return `${getDrawingTitle(summary)}, ${formatFullDate(summary.localDate, today)}`;
 }
 
 export function describeFill(region: Region, fill: HexColour | null): string {
