@@ -1,4 +1,3 @@
-import { flattenPathData } from '../src/logic/geometry/pathData';
 import { expandBounds } from '../src/logic/geometry/polygon';
 import { createRandom } from '../src/logic/random';
 import { buildLineArt, partitionPage, type LineArtBuild } from '../src/logic/scene/engine/buildLineArt';
@@ -7,6 +6,8 @@ import { PAGE_BOUNDS } from '../src/logic/scene/engine/page';
 import { scatterElements } from '../src/logic/scene/engine/scatterElements';
 import { createRectangle } from '../src/logic/scene/kit/shapes';
 import type { ScenePart } from '../src/logic/scene/sceneElement';
+
+import { flattenPathData } from './flattenPathData';
 
 const PAPER: ScenePart = { accessibilityLabel: 'Paper', pathData: createRectangle(expandBounds(PAGE_BOUNDS, 50)) };
 

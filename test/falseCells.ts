@@ -1,11 +1,11 @@
 import { range, sumBy } from 'es-toolkit';
 
-import { flattenPathData } from '../src/logic/geometry/pathData';
 import { getAngle } from '../src/logic/geometry/point';
 import { getPolylineLength, type Polyline } from '../src/logic/geometry/polygon';
 import { createTransform } from '../src/logic/geometry/transform';
 import type { LineArt } from '../src/types/lineArt';
 
+import { flattenPathData } from './flattenPathData';
 import {
   findInscribedDisc,
   findPaperCells,

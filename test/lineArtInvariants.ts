@@ -1,10 +1,11 @@
 import { areaPaths, FillRule, union, type Paths64 } from 'clipper2-ts';
 import { sumBy } from 'es-toolkit';
 
-import { flattenPathData } from '../src/logic/geometry/pathData';
 import { getDistanceToRing, isPointInPolygon, type Ring } from '../src/logic/geometry/polygon';
 import { MAX_REGION_COUNT, PAGE_SIZE, type LineArt, type Region } from '../src/types/lineArt';
 import { PALETTE_SIZE } from '../src/types/palette';
+
+import { flattenPathData } from './flattenPathData';
 
 export interface LineArtLimits {
   minRegionCount: number;

@@ -36,12 +36,17 @@ describe('picking', () => {
     expect(app.services.systemSettingsOpenCount).toBe(1);
   });
 
-  it('refuses a photo over the pixel limit without decoding it', async () => {
+  it('refuses a photo over the pixel limit', async () => {
+    await pickPhoto({ ...drawBlankPhoto(), width: 12000, height: 9000 });
+
+    expect(screen.getByText('This photo is too large')).toBeOnTheScreen();
+  });
+
+  it('does not decode a photo over the pixel limit', async () => {
     const transformImage = jest.spyOn(app.services.imageFiles, 'transformImage');
 
     await pickPhoto({ ...drawBlankPhoto(), width: 12000, height: 9000 });
 
-    expect(screen.getByText('This photo is too large')).toBeOnTheScreen();
     expect(transformImage).not.toHaveBeenCalled();
   });
 

@@ -1,5 +1,5 @@
 import { buildGridLineArt } from '../../../test/builders';
-import { flattenPathData } from '../geometry/pathData';
+import { flattenPathData } from '../../../test/flattenPathData';
 import { getDistanceToPolyline } from '../geometry/polygon';
 
 import { createThumbnail, parseThumbnail, serialiseThumbnail } from './thumbnail';

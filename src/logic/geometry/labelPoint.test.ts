@@ -1,5 +1,6 @@
+import { flattenPathData } from '../../../test/flattenPathData';
+
 import { findLabel } from './labelPoint';
-import { flattenPathData } from './pathData';
 
 const SQUARE = flattenPathData('M0 0H100V100H0Z');
 

@@ -1,4 +1,6 @@
-import { encodePathData, flattenPathData, parsePathData } from './pathData';
+import { flattenPathData } from '../../../test/flattenPathData';
+
+import { encodePathData, parsePathData } from './pathData';
 
 describe('parsePathData', () => {
   it('returns no subpaths for empty text', () => {

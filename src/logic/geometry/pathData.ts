@@ -84,11 +84,6 @@ export function flattenSubpath({ curves, isClosed }: Subpath, tolerance = DEFAUL
   return isClosed ? points.slice(0, -1) : points;
 }
 
-/** Returns one ring or polyline for each subpath of `pathData`. */
-export function flattenPathData(pathData: string, tolerance = DEFAULT_FLATTENING_TOLERANCE): Point[][] {
-  return parsePathData(pathData).map((subpath) => flattenSubpath(subpath, tolerance));
-}
-
 const COMMANDS_BY_POINT_COUNT: Record<number, string> = { 2: 'l', 3: 'q', 4: 'c' };
 
 function appendNumber(text: string, gridSteps: number): string {

@@ -1,5 +1,6 @@
 import { range, uniq } from 'es-toolkit';
 
+import { flattenPathData } from '../../../test/flattenPathData';
 import { findLineArtViolations } from '../../../test/lineArtInvariants';
 import {
   addNoise,
@@ -12,7 +13,6 @@ import {
   renderPhoto,
 } from '../../../test/photo/drawnPhotos';
 import { parseLineArt, serialiseLineArt } from '../drawing/regionSvg';
-import { flattenPathData } from '../geometry/pathData';
 import { getDistanceToRing } from '../geometry/polygon';
 
 import { convertPixels } from './pipeline';

@@ -1,4 +1,4 @@
-import { flattenPathData } from '../../geometry/pathData';
+import { flattenPathData } from '../../../../test/flattenPathData';
 
 import { findCrossingPolylines } from './crossings';
 

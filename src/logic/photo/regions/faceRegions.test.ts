@@ -1,6 +1,6 @@
+import { flattenPathData } from '../../../../test/flattenPathData';
 import { drawCat, drawPortrait } from '../../../../test/photo/drawnPhotos';
 import { analyseDrawnPhoto, buildLabelGrid, getLabelAt } from '../../../../test/photo/grids';
-import { flattenPathData } from '../../geometry/pathData';
 
 import { getCellsInRing, getFaceOutlines, paintFaceRegions } from './faceRegions';
 

@@ -1,5 +1,5 @@
 import { drawParts, listRegionNames } from '../../../../test/drawParts';
-import { flattenPathData } from '../../geometry/pathData';
+import { flattenPathData } from '../../../../test/flattenPathData';
 import { getBounds } from '../../geometry/polygon';
 
 import { closeGapsNear, joinStrokes } from './joinStrokes';

@@ -1,5 +1,5 @@
 import { drawParts, listRegionNames } from '../../../../test/drawParts';
-import { flattenPathData } from '../../geometry/pathData';
+import { flattenPathData } from '../../../../test/flattenPathData';
 import { getPolygonArea } from '../../geometry/polygon';
 import { createPatchwork } from '../kit/patterns';
 import { createCircle } from '../kit/shapes';
